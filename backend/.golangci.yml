@@ -1,0 +1,39 @@
+version: '2'
+run:
+  allow-parallel-runners: true
+linters:
+  default: standard
+  enable: [bodyclose, depguard, errorlint, gocritic, misspell, noctx, revive, testifylint, unconvert, unparam]
+  settings:
+    errcheck:
+      exclude-functions: [zameel/internal/database.Close]
+    depguard:
+      rules:
+        production-imports-no-stand-ins:
+          files: ['**/cmd/**', '**/internal/**', '!$test']
+          deny:
+            - { pkg: zameel/dev, desc: production code imports nothing from dev/ }
+            - { pkg: zameel/test, desc: production code imports nothing from test/ }
+        features-import-no-transport:
+          files: ['**/internal/**', '!**/internal/httpapi/**', '!**/internal/app/**', '!$test']
+          deny:
+            - { pkg: github.com/gin-gonic/gin, desc: only httpapi imports Gin }
+            - { pkg: zameel/internal/httpapi, desc: httpapi imports the features }
+            - { pkg: zameel/internal/jobs, desc: features declare platform.Task values }
+        only-jobs-imports-asynq:
+          files: ['!**/internal/jobs/**']
+          deny:
+            - { pkg: github.com/hibiken/asynq, desc: use platform.JobQueue }
+        model-imports-no-feature:
+          files: ['**/internal/model/**']
+          list-mode: lax
+          allow: [zameel/internal/apperror]
+          deny:
+            - { pkg: zameel/internal, desc: the features import model }
+  exclusions:
+    presets: [std-error-handling]
+    rules:
+      # The summary of each operation in openapi.yaml documents its handler.
+      - { path: internal/httpapi/, linters: [revive], text: 'exported method' }
+formatters:
+  enable: [gofmt]

@@ -1,0 +1,7 @@
+package demo
+
+import "context"
+
+func (seeder *seeder) seedRatings(context.Context) error {
+	return nil
+}

@@ -1,0 +1,48 @@
+// Package account implements sign-in, sessions and the user's own profile.
+package account
+
+import (
+	"context"
+	"strings"
+
+	netmail "net/mail"
+
+	"zameel/internal/apperror"
+	"zameel/internal/platform"
+	"zameel/internal/validation"
+)
+
+// Service implements the account operations.
+type Service struct {
+	platform.Dependencies
+	signingKey []byte
+}
+
+// New returns a Service.
+func New(dependencies platform.Dependencies) *Service {
+	return &Service{Dependencies: dependencies, signingKey: dependencies.Config.DeriveKey("session")}
+}
+
+// ListTasks returns the background work of this package.
+func (service *Service) ListTasks() []platform.Task {
+	return []platform.Task{{Name: "account:purge-expired", Schedule: "@hourly", Run: service.purgeExpired}}
+}
+
+func (service *Service) purgeExpired(ctx context.Context, _ string) error {
+	db, now := service.DB.WithContext(ctx), service.Now()
+	if err := db.Exec("DELETE FROM sessions WHERE expires_at < ?", now).Error; err != nil {
+		return err
+	}
+	return db.Exec("DELETE FROM sign_in_codes WHERE sent_at < ?", now.Add(-sendWindow)).Error
+}
+
+// NormalizeEmail returns the stored form of an address: trimmed and in lower case.
+func NormalizeEmail(input string) (string, error) {
+	email := strings.ToLower(validation.Trim(input))
+	address, err := netmail.ParseAddress(email)
+	_, domain, _ := strings.Cut(email, "@")
+	if err != nil || address.Address != email || !strings.Contains(domain, ".") {
+		return "", apperror.New(apperror.Invalid, "invalid_email", "email is not an e-mail address")
+	}
+	return email, nil
+}

@@ -1,0 +1,5 @@
+package httpapi
+
+func (server *Server) listChatEvents() map[string]socketEvent {
+	return nil
+}

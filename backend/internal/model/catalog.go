@@ -1,0 +1,79 @@
+package model
+
+import (
+	"slices"
+	"strings"
+	"time"
+
+	"zameel/api"
+)
+
+// University is a catalog entry for an institution.
+type University struct {
+	ID            string
+	Name          string
+	NameAr        string
+	Aliases       StringArray
+	City          string
+	CountryCode   string
+	Lat           *float64
+	Lng           *float64
+	Domains       StringArray
+	Website       string
+	Status        api.EntryStatus
+	SuggestedByID *string
+	CreatedAt     time.Time
+}
+
+// OwnsAddress reports whether email belongs to a domain of the university or to a subdomain of one.
+func (university University) OwnsAddress(email string) bool {
+	return slices.ContainsFunc(university.Domains, func(domain string) bool {
+		return strings.HasSuffix(email, "@"+domain) || strings.HasSuffix(email, "."+domain)
+	})
+}
+
+// ToSummary returns the fields that other resources embed.
+func (university University) ToSummary() api.UniversitySummary {
+	return api.UniversitySummary{
+		ID:          university.ID,
+		Name:        university.Name,
+		NameAr:      university.NameAr,
+		CountryCode: university.CountryCode,
+		Status:      university.Status,
+	}
+}
+
+// Professor is a catalog entry for a teacher at one university.
+type Professor struct {
+	ID            string
+	UniversityID  string
+	Name          string
+	NameAr        string
+	Aliases       StringArray
+	Department    string
+	Status        api.EntryStatus
+	MergedIntoID  *string
+	SuggestedByID *string
+	CreatedAt     time.Time
+}
+
+// Course is a catalog entry for a course at one university.
+type Course struct {
+	ID            string
+	UniversityID  string
+	Code          string
+	CodeKey       string
+	Title         string
+	Aliases       StringArray
+	Status        api.EntryStatus
+	MergedIntoID  *string
+	SuggestedByID *string
+	CreatedAt     time.Time
+}
+
+// CanSeeEntry reports whether the viewer may read a catalog entry. An approved entry is public;
+// any other is visible to the student who suggested it and to moderators.
+func (user *User) CanSeeEntry(status api.EntryStatus, suggestedByID *string) bool {
+	isSuggester := suggestedByID != nil && user.HasID(*suggestedByID)
+	return status == api.EntryStatusApproved || isSuggester || user.IsModerator()
+}

@@ -1,0 +1,14 @@
+// Package rating reads the averages, rankings and saved entries of the catalog.
+package rating
+
+import "zameel/internal/platform"
+
+// Service implements the rating operations.
+type Service struct {
+	platform.Dependencies
+}
+
+// New returns a Service.
+func New(dependencies platform.Dependencies) *Service {
+	return &Service{Dependencies: dependencies}
+}

@@ -1,0 +1,116 @@
+package notification
+
+import (
+	"context"
+	"time"
+
+	"gorm.io/gorm"
+
+	"zameel/api"
+	"zameel/internal/model"
+	"zameel/internal/pagetoken"
+)
+
+// maxUnreadCount bounds the cost of the count. Badges show "99+".
+const maxUnreadCount = 100
+
+// detailColumns has no excerpt for a review: on a lock screen, its text would identify the author.
+const detailColumns = `
+	notifications.id, notifications.kind, notifications.subject_type, notifications.target_type, notifications.target_id,
+	notifications.is_read, notifications.created_at, notifications.actor_id,
+	coalesce((SELECT display_name FROM users WHERE id = notifications.actor_id), '') AS actor_name,
+	left(coalesce(
+		(SELECT text FROM messages WHERE id = notifications.message_id),
+		(SELECT text FROM comments WHERE id = notifications.comment_id),
+		(SELECT text FROM posts WHERE id = notifications.post_id),
+		(SELECT title FROM listings WHERE id = notifications.listing_id),
+		(SELECT name FROM universities WHERE id = notifications.university_id),
+		(SELECT name FROM professors WHERE id = notifications.professor_id),
+		(SELECT code || ' ' || title FROM courses WHERE id = notifications.course_id),
+		''), 140) AS excerpt`
+
+// visibleCondition leaves out another user's action once that user is blocked or its subject is hidden.
+const visibleCondition = `
+	notifications.actor_id IS NULL OR (
+		(SELECT true FROM blocks WHERE blocker_id = notifications.user_id AND blocked_id = notifications.actor_id) IS NULL
+		AND (SELECT status FROM messages WHERE id = notifications.message_id) IS DISTINCT FROM 'hidden'
+		AND (SELECT status FROM comments WHERE id = notifications.comment_id) IS DISTINCT FROM 'hidden'
+		AND (SELECT is_hidden FROM listings WHERE id = notifications.listing_id) IS NOT TRUE)`
+
+type notificationRow struct {
+	ID          string
+	Kind        api.NotificationKind
+	SubjectType api.NotificationSubjectType
+	TargetType  api.NotificationTargetType
+	TargetID    string
+	IsRead      bool
+	CreatedAt   time.Time
+	ActorID     *string
+	ActorName   string
+	Excerpt     string
+	// HasNotifications is the recipient's setting. Only insertNotification selects it.
+	HasNotifications bool
+}
+
+func (row notificationRow) toNotification() api.Notification {
+	notification := api.Notification{
+		ID: row.ID, Kind: row.Kind, SubjectType: row.SubjectType, TargetType: row.TargetType, TargetID: row.TargetID,
+		Excerpt: row.Excerpt, IsRead: row.IsRead, CreatedAt: row.CreatedAt,
+	}
+	if row.ActorID != nil {
+		notification.Actor = &api.UserSummary{ID: *row.ActorID, DisplayName: row.ActorName}
+	}
+	return notification
+}
+
+// List returns one page of the viewer's notifications, newest first.
+func (service *Service) List(ctx context.Context, viewer *model.User, pageToken *string) (api.NotificationPage, error) {
+	cursor, err := pagetoken.Decode[pagetoken.TimeCursor](service.PageTokens, pageToken)
+	if err != nil {
+		return api.NotificationPage{}, err
+	}
+	query := service.queryVisible(ctx, viewer).Select(detailColumns).Order("created_at DESC, id DESC").Limit(pagetoken.PageSize + 1)
+	if cursor != nil {
+		query = query.Where("(created_at, id) < (?, ?)", cursor.CreatedAt, cursor.ID)
+	}
+	var rows []notificationRow
+	if err := query.Scan(&rows).Error; err != nil {
+		return api.NotificationPage{}, err
+	}
+	rows, nextPage, err := pagetoken.Paginate(service.PageTokens, rows, func(row notificationRow) pagetoken.TimeCursor {
+		return pagetoken.TimeCursor{CreatedAt: row.CreatedAt, ID: row.ID}
+	})
+	page := api.NotificationPage{Items: make([]api.Notification, len(rows)), NextPage: nextPage}
+	for index, row := range rows {
+		page.Items[index] = row.toNotification()
+	}
+	return page, err
+}
+
+// CountUnread returns the number of the viewer's unread notifications, at most maxUnreadCount.
+func (service *Service) CountUnread(ctx context.Context, viewer *model.User) (api.UnreadNotificationCount, error) {
+	unread := service.queryVisible(ctx, viewer).Select("1").Where("NOT is_read").Limit(maxUnreadCount)
+	var result api.UnreadNotificationCount
+	err := service.DB.WithContext(ctx).Raw("SELECT count(*) FROM (?) AS unread", unread).Scan(&result.Count).Error
+	return result, err
+}
+
+// MarkRead marks the viewer's notifications that match filter, and tells the viewer's other devices.
+func (service *Service) MarkRead(ctx context.Context, viewer *model.User, filter api.NotificationFilter) error {
+	query := service.DB.WithContext(ctx).Table("notifications").Where("user_id = ? AND NOT is_read", viewer.ID)
+	if filter.ID != nil {
+		query = query.Where("id = ?", *filter.ID)
+	}
+	if filter.TargetID != nil {
+		query = query.Where("target_id = ?", *filter.TargetID)
+	}
+	result := query.Update("is_read", true)
+	if result.RowsAffected > 0 {
+		service.Events.PublishToUsers(ctx, []string{viewer.ID}, "notification:read", filter)
+	}
+	return result.Error
+}
+
+func (service *Service) queryVisible(ctx context.Context, viewer *model.User) *gorm.DB {
+	return service.DB.WithContext(ctx).Table("notifications").Where("user_id = ?", viewer.ID).Where("(" + visibleCondition + ")")
+}

@@ -3,6 +3,11 @@ package upload
 
 import "zameel/internal/platform"
 
+// SweepTaskName names the task that deletes expired uploads and those of deleted accounts.
+const SweepTaskName = "upload:sweep"
+
+const urlPrefix = "/uploads/"
+
 // Service implements the upload operations.
 type Service struct {
 	platform.Dependencies
@@ -15,5 +20,5 @@ func New(dependencies platform.Dependencies) *Service {
 
 // ListTasks returns the background work of this package.
 func (service *Service) ListTasks() []platform.Task {
-	return nil
+	return []platform.Task{{Name: SweepTaskName, Schedule: "*/10 * * * *", Run: service.sweep}}
 }

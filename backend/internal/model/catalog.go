@@ -20,6 +20,7 @@ type University struct {
 	Lng           *float64
 	Domains       StringArray
 	Website       string
+	SourceID      string
 	Status        api.EntryStatus
 	SuggestedByID *string
 	CreatedAt     time.Time
@@ -69,6 +70,18 @@ type Course struct {
 	MergedIntoID  *string
 	SuggestedByID *string
 	CreatedAt     time.Time
+}
+
+// Correction is a student's proposed change to a catalog entry.
+type Correction struct {
+	ID         string
+	AuthorID   string
+	TargetType api.EntryType
+	TargetID   string
+	Changes    api.EntryChanges `gorm:"serializer:json"`
+	Note       string
+	Status     api.CorrectionStatus
+	CreatedAt  time.Time
 }
 
 // CanSeeEntry reports whether the viewer may read a catalog entry. An approved entry is public;

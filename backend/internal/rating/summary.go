@@ -1,0 +1,79 @@
+package rating
+
+import (
+	"context"
+
+	"gorm.io/gorm"
+
+	"zameel/api"
+	"zameel/internal/model"
+)
+
+// summaryColumns selects a summaryRow from a table named entries and summaryJoins.
+const summaryColumns = `
+	entries.id, entries.type, entries.name, entries.name_ar, entries.code, entries.department, entries.status,
+	entries.university_id, university.name AS university_name, university.name_ar AS university_name_ar,
+	university.status AS university_status, university.city, university.country_code,
+	coalesce(stats.review_count, 0) AS review_count,
+	round_mean(stats.score_thirds_sum, 3 * stats.review_count) AS score,
+	round_percent(stats.take_again_count, stats.review_count) AS take_again_pct`
+
+const summaryJoins = `
+	JOIN universities university ON university.id = entries.university_id
+	LEFT JOIN entry_stats stats ON stats.target_id = entries.id`
+
+type summaryRow struct {
+	ID               string
+	Type             api.EntryType
+	Name             string
+	NameAr           string
+	Code             string
+	Department       string
+	Status           api.EntryStatus
+	UniversityID     string
+	UniversityName   string
+	UniversityNameAr string
+	UniversityStatus api.EntryStatus
+	City             string
+	CountryCode      string
+	ReviewCount      int
+	Score            *float64
+	TakeAgainPct     *int
+}
+
+// LoadSummaries returns the entries with the given IDs, of any type, in the order of ids. It omits
+// an unknown ID and does not check that the viewer may see an entry.
+func LoadSummaries(ctx context.Context, db *gorm.DB, ids []string) ([]api.EntrySummary, error) {
+	var rows []summaryRow
+	err := db.WithContext(ctx).Raw(`
+		SELECT `+summaryColumns+`
+		FROM unnest(?::uuid[]) WITH ORDINALITY AS requested (id, position)
+		JOIN entries USING (id) `+summaryJoins+`
+		ORDER BY position`, model.StringArray(ids)).Scan(&rows).Error
+	summaries := make([]api.EntrySummary, len(rows))
+	for index, row := range rows {
+		summaries[index] = row.toSummary()
+	}
+	return summaries, err
+}
+
+func (row summaryRow) toSummary() api.EntrySummary {
+	summary := api.EntrySummary{
+		ID: row.ID, Type: row.Type, Name: row.Name, NameAr: row.NameAr, Code: row.Code, Department: row.Department,
+		City: row.City, CountryCode: row.CountryCode, Status: row.Status, Score: row.Score, ReviewCount: row.ReviewCount,
+	}
+	if row.Type != api.EntryTypeUniversity {
+		summary.University = new(row.toUniversitySummary())
+	}
+	if row.Type == api.EntryTypeProfessor {
+		summary.TakeAgainPct = row.TakeAgainPct
+	}
+	return summary
+}
+
+func (row summaryRow) toUniversitySummary() api.UniversitySummary {
+	return api.UniversitySummary{
+		ID: row.UniversityID, Name: row.UniversityName, NameAr: row.UniversityNameAr,
+		CountryCode: row.CountryCode, Status: row.UniversityStatus,
+	}
+}

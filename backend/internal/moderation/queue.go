@@ -1,0 +1,106 @@
+package moderation
+
+import (
+	"context"
+	"time"
+
+	"gorm.io/gorm"
+
+	"zameel/api"
+	"zameel/internal/model"
+	"zameel/internal/pagetoken"
+)
+
+// queueQuery has a partial index on (queued_at, target_id) in each branch.
+const queueQuery = `
+	SELECT 'reports' AS section, target_type, target_id, queued_at FROM moderation_cases
+	WHERE queued_at IS NOT NULL AND (target_type <> 'review' OR (SELECT true FROM reviews WHERE id = moderation_cases.target_id))
+	UNION ALL
+	SELECT 'entries', 'university', id, created_at FROM universities WHERE status = 'pending'
+	UNION ALL
+	SELECT 'entries', 'professor', id, created_at FROM professors WHERE status = 'pending'
+	UNION ALL
+	SELECT 'entries', 'course', id, created_at FROM courses WHERE status = 'pending'
+	UNION ALL
+	SELECT 'corrections', 'correction', id, created_at FROM corrections WHERE status = 'open'`
+
+type queueRow struct {
+	TargetType api.ModerationTargetType
+	TargetID   string
+	QueuedAt   time.Time
+}
+
+// ListQueue returns one page of the targets that wait for a decision, oldest first.
+func (service *Service) ListQueue(ctx context.Context, params api.ListModerationQueueParams) (api.QueuePage, error) {
+	rows, nextPage, err := service.findQueueRows(ctx, params)
+	if err != nil {
+		return api.QueuePage{}, err
+	}
+	ids := make(model.StringArray, len(rows))
+	for index, row := range rows {
+		ids[index] = row.TargetID
+	}
+	db := service.DB.WithContext(ctx)
+	previews, err := loadPreviews(db, ids)
+	if err != nil {
+		return api.QueuePage{}, err
+	}
+	reasons, err := loadReasons(db, ids)
+	if err != nil {
+		return api.QueuePage{}, err
+	}
+	items := make([]api.QueueItem, len(rows))
+	for index, row := range rows {
+		items[index] = api.QueueItem{
+			TargetType: row.TargetType, TargetID: row.TargetID, Reasons: reasons[row.TargetID],
+			Content: previews.contents[row.TargetID], Entry: previews.entries[row.TargetID],
+		}
+		if correction, isCorrection := previews.corrections[row.TargetID]; isCorrection {
+			items[index].Correction = &correction
+		}
+	}
+	return api.QueuePage{Items: items, NextPage: nextPage}, nil
+}
+
+func (service *Service) findQueueRows(ctx context.Context, params api.ListModerationQueueParams) ([]queueRow, *string, error) {
+	cursor, err := pagetoken.Decode[queueRow](service.PageTokens, params.Page)
+	if err != nil {
+		return nil, nil, err
+	}
+	query := service.DB.WithContext(ctx).Table("(" + queueQuery + ") AS queue").Order("queued_at, target_id").Limit(pagetoken.PageSize + 1)
+	if params.Section != nil {
+		query = query.Where("section = ?", *params.Section)
+	}
+	if cursor != nil {
+		query = query.Where("(queued_at, target_id) > (?, ?)", cursor.QueuedAt, cursor.TargetID)
+	}
+	var rows []queueRow
+	if err := query.Scan(&rows).Error; err != nil {
+		return nil, nil, err
+	}
+	return pagetoken.Paginate(service.PageTokens, rows, func(last queueRow) queueRow { return last })
+}
+
+// loadReasons returns the open reports of each target by reason, the most frequent first. Reporters are not named.
+func loadReasons(db *gorm.DB, ids model.StringArray) (map[string][]api.ReasonSummary, error) {
+	var rows []struct {
+		TargetID    string
+		Reason      api.ReportReason
+		ReportCount int
+		Notes       model.StringArray
+	}
+	err := db.Raw(`
+		SELECT target_id, reason, count(*) AS report_count, (array_remove(array_agg(note ORDER BY created_at DESC), ''))[:5] AS notes
+		FROM reports
+		WHERE target_id = ANY(?::uuid[]) AND status = 'open'
+		GROUP BY target_id, reason
+		ORDER BY report_count DESC, reason`, ids).Scan(&rows).Error
+	reasons := make(map[string][]api.ReasonSummary, len(ids))
+	for _, id := range ids {
+		reasons[id] = []api.ReasonSummary{}
+	}
+	for _, row := range rows {
+		reasons[row.TargetID] = append(reasons[row.TargetID], api.ReasonSummary{Reason: row.Reason, ReportCount: row.ReportCount, Notes: row.Notes})
+	}
+	return reasons, err
+}

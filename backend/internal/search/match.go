@@ -1,0 +1,181 @@
+package search
+
+import (
+	"cmp"
+	"slices"
+	"strings"
+
+	"zameel/internal/textnorm"
+)
+
+const (
+	// articleFactor scales the similarity of two words that match only without an article.
+	articleFactor    = 0.98
+	prefixSimilarity = 0.92
+	// minWordSimilarity is the least similarity at which an indexed word is a spelling of a query word.
+	minWordSimilarity = 0.7
+	// Two words that are read as one match more by chance, so they need to be closer.
+	minJoinedSimilarity = 0.8
+	// minPartialSimilarity applies to the remaining word of a name that the other query words found.
+	minPartialSimilarity = 0.4
+	optionalWordWeight   = 0.1
+	// A timetable often has the father's and grandfather's names, which the catalog omits.
+	missingMiddleWordWeight = 0.5
+)
+
+// matchKind tells how a name matches a query. A greater kind is closer.
+type matchKind int
+
+const (
+	similarMatch matchKind = iota
+	prefixMatch
+	wordMatch
+	// completeMatch pairs every word of the name with a whole word of the query, in any spelling.
+	completeMatch
+	exactMatch
+)
+
+// match is the comparison of a query with one name.
+type match struct {
+	kind matchKind
+	// similarity is the mean over the words of the query; a word that the name lacks counts as 0.
+	similarity float64
+	// minSimilarity is that of the worst required word of the query.
+	minSimilarity float64
+	// coverage is the share of the name's words that the query matches.
+	coverage float64
+}
+
+// getScore combines similarity and coverage into one value from 0 to 1.
+func (result match) getScore() float64 {
+	return result.similarity * (0.85 + 0.15*result.coverage)
+}
+
+// pairing relates a segment of the query to the words [start, end) of a name.
+type pairing struct {
+	segment    *segment
+	start, end int
+	kind       matchKind
+	similarity float64
+}
+
+// matchName compares the query with a folded name. With isExhaustive it also compares the words
+// that expandSegments did not return, which is slower.
+func (parsed query) matchName(name string, isExhaustive bool) match {
+	if strings.ReplaceAll(name, " ", "") == strings.ReplaceAll(parsed.folded, " ", "") {
+		return match{kind: exactMatch, similarity: 1, minSimilarity: 1, coverage: 1}
+	}
+	words := textnorm.SplitWords(name)
+	pairings := parsed.listPairings(words, isExhaustive)
+	slices.SortStableFunc(pairings, func(left, right pairing) int { return cmp.Compare(right.getPriority(), left.getPriority()) })
+
+	queryPairings, namePairings := make([]*pairing, len(parsed.words)), make([]*pairing, len(words))
+	isPaired := func(chosen *pairing) bool { return chosen != nil }
+	for index := range pairings {
+		next := &pairings[index]
+		querySlots, nameSlots := queryPairings[next.segment.start:next.segment.end], namePairings[next.start:next.end]
+		if !slices.ContainsFunc(querySlots, isPaired) && !slices.ContainsFunc(nameSlots, isPaired) {
+			querySlots[0], querySlots[len(querySlots)-1], nameSlots[0], nameSlots[len(nameSlots)-1] = next, next, next, next
+		}
+	}
+	return parsed.summarizePairings(queryPairings, getCoverage(words, namePairings))
+}
+
+// getPriority favors a pairing of more words, so that "abdul rahman" pairs with "abdulrahman" as a whole.
+func (candidate pairing) getPriority() float64 {
+	wordCount := candidate.segment.end - candidate.segment.start + candidate.end - candidate.start
+	return candidate.similarity + 0.04*float64(min(wordCount, 3))
+}
+
+func (parsed query) listPairings(words []textnorm.Word, isExhaustive bool) []pairing {
+	var pairings []pairing
+	addPairings := func(start, end int, form string, factor float64) {
+		for _, segment := range parsed.segments {
+			kind, similarity := segment.matchForm(form, isExhaustive)
+			// A prefix of the first of two joined words does not match the second.
+			isFirstWordOnly := kind == prefixMatch && end-start == 2 && len(segment.forms[0]) <= len(words[start].Text)
+			if similarity > 0 && !isFirstWordOnly && (end-start == 1 || similarity >= minJoinedSimilarity) {
+				pairings = append(pairings, pairing{segment, start, end, kind, similarity * factor})
+			}
+		}
+	}
+	for index, word := range words {
+		addPairings(index, index+1, word.Text, 1)
+		if word.Stem != word.Text {
+			addPairings(index, index+1, word.Stem, articleFactor)
+		}
+		if index > 0 && !textnorm.IsNumber(word.Text) {
+			addPairings(index-1, index+1, joinWords(words[index-1], word), 1)
+		}
+	}
+	return pairings
+}
+
+// matchForm returns a similarity of 0 when the segment does not match the form of a name's word.
+func (segment *segment) matchForm(form string, isExhaustive bool) (matchKind, float64) {
+	if index := slices.Index(segment.forms, form); index >= 0 {
+		return wordMatch, []float64{1, articleFactor}[index]
+	}
+	similarity, minSimilarity := segment.similarities[form], segment.getMinSimilarity()
+	if isExhaustive && segment.end-segment.start == 1 {
+		similarity, minSimilarity = segment.compareWord(form), minPartialSimilarity
+	}
+	if similarity < prefixSimilarity && slices.ContainsFunc(segment.forms, func(prefix string) bool { return strings.HasPrefix(form, prefix) }) {
+		return prefixMatch, prefixSimilarity
+	}
+	if similarity < minSimilarity {
+		return similarMatch, 0
+	}
+	return similarMatch, similarity
+}
+
+func (segment *segment) getMinSimilarity() float64 {
+	if segment.end-segment.start > 1 {
+		return minJoinedSimilarity
+	}
+	return minWordSimilarity
+}
+
+func (parsed query) summarizePairings(queryPairings []*pairing, coverage float64) match {
+	result := match{kind: wordMatch, minSimilarity: 1, coverage: coverage}
+	totalWeight, hasPrefix := 0.0, false
+	for index, chosen := range queryPairings {
+		if chosen == nil {
+			chosen = &pairing{}
+		}
+		weight := optionalWordWeight
+		if parsed.isRequired[index] {
+			weight = 1
+			if chosen.similarity == 0 && index > 0 && index < len(queryPairings)-1 {
+				weight = missingMiddleWordWeight
+			}
+			result.kind, result.minSimilarity = min(result.kind, chosen.kind), min(result.minSimilarity, chosen.similarity)
+			hasPrefix = hasPrefix || chosen.kind == prefixMatch
+		} else if parsed.words[index].IsTitle() {
+			continue
+		}
+		totalWeight += weight
+		result.similarity += weight * chosen.similarity
+	}
+	result.similarity /= totalWeight
+	switch {
+	case coverage == 1 && result.minSimilarity == 1:
+		result.kind = exactMatch
+	case coverage == 1 && result.minSimilarity > 0 && !hasPrefix:
+		result.kind = completeMatch
+	}
+	return result
+}
+
+func getCoverage(words []textnorm.Word, namePairings []*pairing) float64 {
+	wordCount, pairedCount := 0, 0
+	for index, word := range words {
+		if namePairings[index] != nil {
+			pairedCount++
+		}
+		if namePairings[index] != nil || !word.IsOptional() {
+			wordCount++
+		}
+	}
+	return float64(pairedCount) / float64(max(wordCount, 1))
+}

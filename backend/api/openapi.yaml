@@ -318,6 +318,154 @@ paths:
           $ref: "#/components/responses/Error"
       security:
         - session: []
+  /chats:
+    get:
+      operationId: listChats
+      summary: List the viewer's chats, latest message first. A seller sees a chat once it has a message.
+      x-access: account
+      parameters:
+        - name: listingId
+          in: query
+          schema:
+            $ref: "#/components/schemas/Id"
+        - $ref: "#/components/parameters/Page"
+      responses:
+        "200":
+          description: One page of chats.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ChatPage"
+        default:
+          $ref: "#/components/responses/Error"
+      security:
+        - session: []
+    post:
+      operationId: startChat
+      summary: Start the viewer's chat about a listing, or return the one that exists.
+      x-access: student
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ChatInput"
+      responses:
+        "201":
+          description: The chat.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Chat"
+        default:
+          $ref: "#/components/responses/Error"
+      security:
+        - session: []
+  /chats/{id}:
+    get:
+      operationId: getChat
+      summary: Get one of the viewer's chats.
+      x-access: account
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The chat.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Chat"
+        default:
+          $ref: "#/components/responses/Error"
+      security:
+        - session: []
+  /chats/{id}/messages:
+    get:
+      operationId: listMessages
+      summary: List messages newest first or, with `after`, the later ones oldest first.
+      x-access: account
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - name: after
+          in: query
+          description: The ID of a message of this chat. An empty value starts at the first message.
+          allowEmptyValue: true
+          schema:
+            type: string
+            pattern: ^([0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12})?$
+        - $ref: "#/components/parameters/Page"
+      responses:
+        "200":
+          description: One page of messages.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MessagePage"
+        default:
+          $ref: "#/components/responses/Error"
+      security:
+        - session: []
+  /chats/{id}/read:
+    put:
+      operationId: markChatRead
+      summary: Mark the messages up to a sequence as read. The position never moves back.
+      x-access: account
+      x-rate-limit: 300
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ChatReadInput"
+      responses:
+        "204":
+          description: The position was stored.
+        default:
+          $ref: "#/components/responses/Error"
+      security:
+        - session: []
+  /chats/{id}/rating:
+    post:
+      operationId: rateSeller
+      summary: Rate the seller, once, as the buyer whom the book was sold to.
+      x-access: student
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SellerRatingInput"
+      responses:
+        "200":
+          description: The chat, with the seller's new rating.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Chat"
+        default:
+          $ref: "#/components/responses/Error"
+      security:
+        - session: []
+  /me/unread-messages:
+    get:
+      operationId: countUnreadMessages
+      summary: Count the unread messages in all of the viewer's chats.
+      x-access: account
+      responses:
+        "200":
+          description: The count.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/UnreadMessages"
+        default:
+          $ref: "#/components/responses/Error"
+      security:
+        - session: []
   /deletion-requests:
     post:
       operationId: requestDeletion
@@ -429,6 +577,201 @@ paths:
         default:
           $ref: "#/components/responses/Error"
       security:
+        - session: []
+  /listings:
+    get:
+      operationId: listListings
+      summary: Search the books on sale, newest first. A sold book leaves the list 7 days after the sale.
+      x-access: guest
+      parameters:
+        - name: universityId
+          in: query
+          description: All universities when absent.
+          schema:
+            $ref: "#/components/schemas/Id"
+        - name: q
+          in: query
+          description: Prefixes of words in the title, author or course code, or an ISBN in either form.
+          allowEmptyValue: true
+          schema:
+            type: string
+            maxLength: 200
+        - name: courseId
+          in: query
+          description: Only the unsold books whose course code is that of this course.
+          schema:
+            $ref: "#/components/schemas/Id"
+        - name: condition
+          in: query
+          description: Comma-separated conditions.
+          explode: false
+          schema:
+            type: array
+            maxItems: 4
+            items:
+              $ref: "#/components/schemas/ListingCondition"
+        - name: currency
+          in: query
+          description: Required with minPrice or maxPrice.
+          schema:
+            $ref: "#/components/schemas/CurrencyCode"
+        - name: minPrice
+          in: query
+          schema:
+            $ref: "#/components/schemas/Price"
+        - name: maxPrice
+          in: query
+          schema:
+            $ref: "#/components/schemas/Price"
+        - $ref: "#/components/parameters/Page"
+      responses:
+        "200":
+          description: One page of listings.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ListingPage"
+        default:
+          $ref: "#/components/responses/Error"
+      security:
+        - {}
+        - session: []
+    post:
+      operationId: createListing
+      summary: List a book at the seller's university.
+      x-access: student
+      parameters:
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ListingInput"
+      responses:
+        "201":
+          description: The listing.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Listing"
+        default:
+          $ref: "#/components/responses/Error"
+      security:
+        - session: []
+  /listings/{id}:
+    get:
+      operationId: getListing
+      summary: Get a listing. Only its seller and moderators can read a hidden one.
+      x-access: guest
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The listing.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Listing"
+        default:
+          $ref: "#/components/responses/Error"
+      security:
+        - {}
+        - session: []
+    put:
+      operationId: updateListing
+      summary: Replace the content of an own listing; an absent optional field is cleared.
+      x-access: student
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ListingInput"
+      responses:
+        "200":
+          description: The updated listing.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Listing"
+        default:
+          $ref: "#/components/responses/Error"
+      security:
+        - session: []
+    delete:
+      operationId: deleteListing
+      summary: Delete an own listing and its photos. Its chats and ratings remain.
+      x-access: student
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "204":
+          description: The listing was deleted.
+        default:
+          $ref: "#/components/responses/Error"
+      security:
+        - session: []
+  /listings/{id}/status:
+    put:
+      operationId: setListingStatus
+      summary: Mark an own listing as active, reserved or sold.
+      x-access: student
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ListingStatusUpdate"
+      responses:
+        "200":
+          description: The updated listing.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Listing"
+        default:
+          $ref: "#/components/responses/Error"
+      security:
+        - session: []
+  /me/listings:
+    get:
+      operationId: listMyListings
+      summary: List the viewer's listings in every status, newest first.
+      x-access: account
+      parameters:
+        - $ref: "#/components/parameters/Page"
+      responses:
+        "200":
+          description: One page of listings.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ListingPage"
+        default:
+          $ref: "#/components/responses/Error"
+      security:
+        - session: []
+  /currencies:
+    get:
+      operationId: listCurrencies
+      summary: List the currencies that a price can have.
+      x-access: guest
+      responses:
+        "200":
+          description: All currencies, ordered by code.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CurrencyList"
+        default:
+          $ref: "#/components/responses/Error"
+      security:
+        - {}
         - session: []
   /moderation/queue:
     get:
@@ -1369,6 +1712,241 @@ components:
         createdAt:
           type: string
           format: date-time
+    MessageStatus:
+      type: string
+      enum:
+        - visible
+        - hidden
+    ChatInput:
+      type: object
+      required:
+        - listingId
+      properties:
+        listingId:
+          $ref: "#/components/schemas/Id"
+    ChatReadInput:
+      type: object
+      required:
+        - sequence
+      properties:
+        sequence:
+          type: integer
+          minimum: 1
+          maximum: 2147483647
+    SellerRatingInput:
+      type: object
+      required:
+        - rating
+      properties:
+        rating:
+          type: integer
+          minimum: 1
+          maximum: 5
+    UnreadMessages:
+      type: object
+      required:
+        - count
+      properties:
+        count:
+          type: integer
+    ChatListing:
+      type: object
+      required:
+        - id
+        - title
+        - condition
+        - price
+        - currency
+        - photoUrls
+        - status
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        title:
+          type: string
+        condition:
+          $ref: "#/components/schemas/ListingCondition"
+        price:
+          $ref: "#/components/schemas/Price"
+        currency:
+          type: string
+        photoUrls:
+          type: array
+          items:
+            type: string
+        status:
+          $ref: "#/components/schemas/ListingStatus"
+    Chat:
+      type: object
+      description: |
+        A chat as one member sees it. `listing` is absent once the listing is deleted or hidden, `peer` (the other
+        member) once that account is deleted, and `lastMessage` until the first message.
+      required:
+        - id
+        - listingId
+        - buyerId
+        - sellerId
+        - lastMessageAt
+        - unreadCount
+        - readSequence
+        - peerReadSequence
+        - isPeerBlocked
+        - canSend
+        - hasSale
+        - saleRating
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        listingId:
+          type: string
+          nullable: true
+        buyerId:
+          type: string
+          nullable: true
+        sellerId:
+          type: string
+          nullable: true
+        listing:
+          $ref: "#/components/schemas/ChatListing"
+        peer:
+          $ref: "#/components/schemas/Seller"
+        lastMessage:
+          $ref: "#/components/schemas/Message"
+        lastMessageAt:
+          type: string
+          format: date-time
+        unreadCount:
+          type: integer
+        readSequence:
+          type: integer
+          description: The viewer has read the messages up to this sequence.
+        peerReadSequence:
+          type: integer
+        isPeerBlocked:
+          type: boolean
+          description: The viewer blocked the other member.
+        canSend:
+          type: boolean
+          description: False after a block in either direction or the deletion of the other member.
+        hasSale:
+          type: boolean
+          description: The book was sold to this chat's buyer.
+        saleRating:
+          type: integer
+          nullable: true
+          description: The rating that the viewer gave as the buyer.
+    ChatPage:
+      type: object
+      required:
+        - items
+        - nextPage
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Chat"
+        nextPage:
+          type: string
+          nullable: true
+    Message:
+      type: object
+      description: Also the data of the server's `message:new` event, which every socket of both members receives.
+      required:
+        - id
+        - chatId
+        - sequence
+        - senderId
+        - clientMessageId
+        - text
+        - status
+        - sentAt
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        chatId:
+          $ref: "#/components/schemas/Id"
+        sequence:
+          type: integer
+          description: The position in the chat, from 1 and without gaps. It defines the order; events can arrive in another.
+        senderId:
+          type: string
+          nullable: true
+          description: Null once the sender's account is deleted.
+        clientMessageId:
+          type: string
+          nullable: true
+        text:
+          type: string
+          description: A hidden message has text for its sender only.
+        status:
+          $ref: "#/components/schemas/MessageStatus"
+        sentAt:
+          type: string
+          format: date-time
+    MessagePage:
+      type: object
+      required:
+        - items
+        - nextPage
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Message"
+        nextPage:
+          type: string
+          nullable: true
+    ChatJoinEvent:
+      description: Data of the client's `chat:join` event. The server answers a member with `chat:joined`.
+      type: object
+      required:
+        - chatId
+      properties:
+        chatId:
+          $ref: "#/components/schemas/Id"
+    ChatJoinedEvent:
+      description: Data of the server's `chat:joined` event. A client that lacks `lastSequence` fetches with `after`.
+      type: object
+      required:
+        - chatId
+        - lastSequence
+      properties:
+        chatId:
+          $ref: "#/components/schemas/Id"
+        lastSequence:
+          type: integer
+    ChatSendEvent:
+      description: Data of the client's `chat:send` event, limited to 120 per minute.
+      type: object
+      required:
+        - chatId
+        - text
+      properties:
+        chatId:
+          $ref: "#/components/schemas/Id"
+        text:
+          type: string
+          minLength: 1
+          maxLength: 1000
+        clientMessageId:
+          type: string
+          minLength: 1
+          maxLength: 100
+          description: A resend with the same value stores nothing, and repeats `message:new` on the sending socket only.
+    ChatReadEvent:
+      description: Data of the server's `chat:read` event, sent to both members when one of them reads.
+      type: object
+      required:
+        - chatId
+        - readerId
+        - sequence
+      properties:
+        chatId:
+          $ref: "#/components/schemas/Id"
+        readerId:
+          $ref: "#/components/schemas/Id"
+        sequence:
+          type: integer
     ContentCounts:
       type: object
       required:
@@ -1657,6 +2235,209 @@ components:
         courseCount:
           type: integer
           maximum: 30
+    ListingCondition:
+      type: string
+      enum:
+        - new
+        - like_new
+        - good
+        - fair
+    SaleStatus:
+      type: string
+      enum:
+        - active
+        - reserved
+        - sold
+    ListingStatus:
+      type: string
+      enum:
+        - active
+        - reserved
+        - sold
+        - hidden
+    CurrencyCode:
+      type: string
+      minLength: 3
+      maxLength: 3
+      example: SAR
+      description: An ISO 4217 code.
+    Price:
+      type: number
+      format: double
+      minimum: 0
+      maximum: 10000
+      description: Stored exactly. It may have no more decimals than its currency.
+    Currency:
+      type: object
+      required:
+        - code
+        - decimalCount
+        - countryCodes
+      properties:
+        code:
+          type: string
+        decimalCount:
+          type: integer
+        countryCodes:
+          type: array
+          items:
+            type: string
+          description: The countries whose default currency this is.
+    CurrencyList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Currency"
+    ListingInput:
+      type: object
+      required:
+        - title
+        - condition
+        - price
+        - currency
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 200
+        author:
+          type: string
+          maxLength: 150
+          nullable: true
+        isbn:
+          type: string
+          maxLength: 50
+          nullable: true
+          description: An ISBN-10 or ISBN-13. Separators, an "ISBN" label and Arabic digits are accepted.
+        courseCode:
+          type: string
+          maxLength: 30
+          nullable: true
+        condition:
+          $ref: "#/components/schemas/ListingCondition"
+        price:
+          $ref: "#/components/schemas/Price"
+        currency:
+          $ref: "#/components/schemas/CurrencyCode"
+        photoUrls:
+          type: array
+          maxItems: 5
+          items:
+            $ref: "#/components/schemas/UploadUrl"
+        description:
+          type: string
+          maxLength: 1000
+    ListingStatusUpdate:
+      type: object
+      required:
+        - status
+      properties:
+        status:
+          $ref: "#/components/schemas/SaleStatus"
+        buyerId:
+          $ref: "#/components/schemas/Id"
+      description: With the status `sold`, `buyerId` names a buyer who wrote in a chat of this listing and may then rate the seller.
+    Seller:
+      type: object
+      required:
+        - id
+        - displayName
+        - rating
+        - ratingCount
+        - saleCount
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        displayName:
+          type: string
+        rating:
+          type: number
+          format: double
+          nullable: true
+          description: The mean of the buyers' ratings.
+        ratingCount:
+          type: integer
+        saleCount:
+          type: integer
+          description: The number of sales to a named buyer.
+    Listing:
+      type: object
+      required:
+        - id
+        - sellerId
+        - seller
+        - universityId
+        - title
+        - author
+        - isbn
+        - courseCode
+        - courseId
+        - condition
+        - price
+        - currency
+        - photoUrls
+        - description
+        - status
+        - createdAt
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        sellerId:
+          $ref: "#/components/schemas/Id"
+        seller:
+          $ref: "#/components/schemas/Seller"
+        universityId:
+          $ref: "#/components/schemas/Id"
+        title:
+          type: string
+        author:
+          type: string
+          nullable: true
+        isbn:
+          type: string
+          nullable: true
+          description: Without separators.
+        courseCode:
+          type: string
+          nullable: true
+        courseId:
+          type: string
+          nullable: true
+          description: The university's course that has this course code.
+        condition:
+          $ref: "#/components/schemas/ListingCondition"
+        price:
+          $ref: "#/components/schemas/Price"
+        currency:
+          type: string
+        photoUrls:
+          type: array
+          items:
+            type: string
+        description:
+          type: string
+        status:
+          $ref: "#/components/schemas/ListingStatus"
+        createdAt:
+          type: string
+          format: date-time
+    ListingPage:
+      type: object
+      required:
+        - items
+        - nextPage
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Listing"
+        nextPage:
+          type: string
+          nullable: true
     QueueSection:
       type: string
       enum:

@@ -1,0 +1,107 @@
+package listing
+
+import (
+	"context"
+	"database/sql"
+	"fmt"
+
+	"gorm.io/gorm"
+
+	"zameel/api"
+	"zameel/internal/apperror"
+	"zameel/internal/model"
+	"zameel/internal/pagetoken"
+)
+
+// selectListings takes the page of listings as a subquery, so that the joins run for its rows only.
+const selectListings = `
+	SELECT listings.id, listings.university_id, title, nullif(author, ''), nullif(isbn, ''), nullif(course_code, ''),
+		(SELECT coalesce(merged_into_id, courses.id) FROM courses
+			WHERE courses.university_id = listings.university_id AND code_key = course_code_key
+				AND courses.status IN ('approved', 'merged')
+			ORDER BY courses.status LIMIT 1),
+		condition, price::float8, currency, photo_urls, description,
+		CASE WHEN is_hidden THEN 'hidden' ELSE listings.status END, listings.created_at,
+		users.id, display_name, rating::float8, coalesce(rating_count, 0), coalesce(sale_count, 0)
+	FROM (?) AS listings
+	JOIN users ON users.id = listings.seller_id
+	LEFT JOIN seller_stats USING (seller_id)
+	ORDER BY listings.created_at DESC, listings.id DESC`
+
+// newestPage has a literal LIMIT: with a parameter, PostgreSQL would plan the statement again on each call.
+var newestPage = fmt.Sprintf("created_at DESC, id DESC LIMIT %d", pagetoken.PageSize+1)
+
+// Get returns a listing that the viewer may see.
+func (service *Service) Get(ctx context.Context, viewer *model.User, id string) (api.Listing, error) {
+	query := service.DB.Table("listings").Where("id = ?", id)
+	if !viewer.IsModerator() {
+		query = excludeBlockedSellers(query, viewer).Where("NOT is_hidden OR seller_id = ?", viewer.NullableID())
+	}
+	listings, err := service.queryListings(ctx, query)
+	if err != nil {
+		return api.Listing{}, err
+	}
+	if len(listings) == 0 {
+		return api.Listing{}, apperror.NewNotFound("listing")
+	}
+	return listings[0], nil
+}
+
+// ListOwn returns the viewer's listings, the hidden and long-sold ones included.
+func (service *Service) ListOwn(ctx context.Context, viewer *model.User, page *string) (api.ListingPage, error) {
+	return service.queryPage(ctx, service.DB.Table("listings").Where("seller_id = ?", viewer.ID), page)
+}
+
+func excludeBlockedSellers(query *gorm.DB, viewer *model.User) *gorm.DB {
+	if viewer == nil {
+		return query
+	}
+	return query.Where("NOT EXISTS (SELECT 1 FROM blocks WHERE blocker_id = ? AND blocked_id = seller_id)", viewer.ID)
+}
+
+func (service *Service) queryPage(ctx context.Context, query *gorm.DB, page *string) (api.ListingPage, error) {
+	cursor, err := pagetoken.Decode[pagetoken.TimeCursor](service.PageTokens, page)
+	if err != nil {
+		return api.ListingPage{}, err
+	}
+	if cursor != nil {
+		query = query.Where("(created_at, id) < (?, ?)", cursor.CreatedAt, cursor.ID)
+	}
+	listings, err := service.queryListings(ctx, query.Order(newestPage))
+	if err != nil {
+		return api.ListingPage{}, err
+	}
+	items, nextPage, err := pagetoken.Paginate(service.PageTokens, listings, func(last api.Listing) pagetoken.TimeCursor {
+		return pagetoken.TimeCursor{CreatedAt: last.CreatedAt, ID: last.ID}
+	})
+	return api.ListingPage{Items: items, NextPage: nextPage}, err
+}
+
+func (service *Service) queryListings(ctx context.Context, query *gorm.DB) ([]api.Listing, error) {
+	rows, err := service.DB.WithContext(ctx).Raw(selectListings, query).Rows()
+	if err != nil {
+		return nil, err
+	}
+	defer rows.Close()
+	listings := make([]api.Listing, 0, pagetoken.PageSize+1)
+	for rows.Next() {
+		listing, err := scanListing(rows)
+		if err != nil {
+			return nil, err
+		}
+		listings = append(listings, listing)
+	}
+	return listings, rows.Err()
+}
+
+// scanListing avoids GORM's reflection, the largest CPU cost of a page.
+func scanListing(rows *sql.Rows) (api.Listing, error) {
+	var listing api.Listing
+	seller := &listing.Seller
+	err := rows.Scan(&listing.ID, &listing.UniversityID, &listing.Title, &listing.Author, &listing.Isbn, &listing.CourseCode,
+		&listing.CourseID, &listing.Condition, &listing.Price, &listing.Currency, (*model.StringArray)(&listing.PhotoUrls),
+		&listing.Description, &listing.Status, &listing.CreatedAt,
+		&seller.ID, &seller.DisplayName, &seller.Rating, &seller.RatingCount, &seller.SaleCount)
+	listing.SellerID = seller.ID
+	return listing, err
+}

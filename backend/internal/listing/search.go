@@ -1,0 +1,68 @@
+package listing
+
+import (
+	"context"
+	"time"
+
+	"github.com/shopspring/decimal"
+	"gorm.io/gorm"
+
+	"zameel/api"
+	"zameel/internal/apperror"
+	"zameel/internal/model"
+	"zameel/internal/validation"
+)
+
+// soldRetention is how long a sold listing stays in search.
+const soldRetention = 7 * 24 * time.Hour
+
+// Search returns one page of the public listings that match every given filter, newest first.
+func (service *Service) Search(ctx context.Context, viewer *model.User, filters api.ListListingsParams) (api.ListingPage, error) {
+	query := excludeBlockedSellers(service.DB.Table("listings"), viewer).
+		Where("NOT is_hidden").
+		Where("sold_at IS NULL OR sold_at > ?", service.Now().Add(-soldRetention))
+	if filters.UniversityID != nil {
+		query = query.Where("university_id = ?", *filters.UniversityID)
+	}
+	if filters.Q != nil && validation.Trim(*filters.Q) != "" {
+		query = query.Where("search_terms @@ ?::tsquery", buildSearchQuery(*filters.Q))
+	}
+	if filters.CourseID != nil {
+		query = filterByCourse(query, *filters.CourseID)
+	}
+	if filters.Condition != nil {
+		query = query.Where("condition IN ?", *filters.Condition)
+	}
+	query, err := filterByPrice(query, filters)
+	if err != nil {
+		return api.ListingPage{}, err
+	}
+	return service.queryPage(ctx, query, filters.Page)
+}
+
+// filterByCourse also matches the codes of the courses that were merged into courseID.
+func filterByCourse(query *gorm.DB, courseID string) *gorm.DB {
+	return query.Where(`status <> 'sold' AND course_code_key <> '' AND (university_id, course_code_key) IN
+		(SELECT university_id, code_key FROM courses WHERE ? IN (id, merged_into_id))`, courseID)
+}
+
+func filterByPrice(query *gorm.DB, filters api.ListListingsParams) (*gorm.DB, error) {
+	if filters.Currency == nil {
+		if filters.MinPrice != nil || filters.MaxPrice != nil {
+			return nil, apperror.NewInvalid("currency is required with minPrice or maxPrice")
+		}
+		return query, nil
+	}
+	unit, err := findCurrency(*filters.Currency)
+	if err != nil {
+		return nil, err
+	}
+	query = query.Where("currency = ?", unit.Code)
+	if filters.MinPrice != nil {
+		query = query.Where("price >= ?", decimal.NewFromFloat(*filters.MinPrice))
+	}
+	if filters.MaxPrice != nil {
+		query = query.Where("price <= ?", decimal.NewFromFloat(*filters.MaxPrice))
+	}
+	return query, nil
+}

@@ -1,0 +1,84 @@
+package timeline
+
+import (
+	"context"
+	"database/sql"
+	"time"
+
+	"github.com/lib/pq"
+	"gorm.io/gorm"
+
+	"zameel/api"
+	"zameel/internal/model"
+	"zameel/internal/pagetoken"
+)
+
+// postColumns is in the order that scanPost reads. Both parameters are the viewer's ID.
+const postColumns = `posts.id, posts.author_id, users.display_name, posts.university_id, universities.name, universities.name_ar,
+	posts.type, posts.text, posts.link, posts.image_urls, posts.like_count, posts.comment_count, posts.status, posts.created_at,
+	posts.poll_closes_at, posts.poll_options, posts.poll_vote_counts, posts.poll_revision,
+	(SELECT option_index FROM votes WHERE posts.type = 'poll' AND post_id = posts.id AND user_id = ?),
+	(SELECT true FROM likes WHERE post_id = posts.id AND user_id = ?) IS NOT NULL`
+
+const postTables = `posts
+	JOIN users ON users.id = posts.author_id
+	LEFT JOIN universities ON universities.id = posts.university_id AND universities.status = 'approved'`
+
+// selectPosts starts a query whose rows scanPosts reads.
+func (service *Service) selectPosts(ctx context.Context, viewer *model.User) *gorm.DB {
+	return service.DB.WithContext(ctx).Table("?", gorm.Expr(postTables)).Select(postColumns, viewer.NullableID(), viewer.NullableID())
+}
+
+// excludeBlockedAuthors filters the one table of query that has an author_id column.
+func excludeBlockedAuthors(query *gorm.DB, viewer *model.User) *gorm.DB {
+	if viewer == nil {
+		return query
+	}
+	return query.Where("NOT EXISTS (SELECT FROM blocks WHERE blocker_id = ? AND blocked_id = author_id)", viewer.ID)
+}
+
+// filterReadablePosts keeps the posts that viewer may open.
+func filterReadablePosts(query *gorm.DB, viewer *model.User) *gorm.DB {
+	if !viewer.IsModerator() {
+		query = query.Where("(posts.status = 'visible' OR posts.author_id = ?)", viewer.NullableID())
+	}
+	return excludeBlockedAuthors(query, viewer)
+}
+
+// scanPosts reads rows without GORM's reflection, because the timeline is the most requested list.
+func scanPosts(query *gorm.DB, now time.Time) ([]api.Post, error) {
+	rows, err := query.Rows()
+	if err != nil {
+		return nil, err
+	}
+	defer rows.Close()
+	posts := make([]api.Post, 0, pagetoken.PageSize+1)
+	for rows.Next() {
+		post, err := scanPost(rows, now)
+		if err != nil {
+			return nil, err
+		}
+		posts = append(posts, post)
+	}
+	return posts, rows.Err()
+}
+
+func scanPost(rows *sql.Rows, now time.Time) (api.Post, error) {
+	var post api.Post
+	var poll pollRow
+	var universityName, universityNameAr sql.NullString
+	err := rows.Scan(&post.ID, &post.AuthorID, &post.AuthorName, &post.UniversityID, &universityName, &universityNameAr,
+		&post.Type, &post.Text, &post.Link, (*pq.StringArray)(&post.ImageUrls), &post.LikeCount, &post.CommentCount,
+		&post.Status, &post.CreatedAt, &post.PollClosesAt, &poll.PollOptions, &poll.PollVoteCounts, &poll.PollRevision,
+		&post.VotedOptionIndex, &post.IsLiked)
+	if err != nil {
+		return api.Post{}, err
+	}
+	if universityName.Valid {
+		post.University = &api.PostUniversity{Name: universityName.String, NameAr: universityNameAr.String}
+	}
+	if post.PollClosesAt != nil {
+		poll.addToPost(&post, now)
+	}
+	return post, nil
+}

@@ -20,11 +20,6 @@ func (service *Service) DeleteDetached(ctx context.Context, itemID string) {
 	}
 }
 
-// DeleteOwnedBy removes every upload of an account. It is safe to interrupt and to repeat.
-func (service *Service) DeleteOwnedBy(ctx context.Context, ownerID string) error {
-	return service.deleteUploads(ctx, "owner_id = ?", ownerID)
-}
-
 // DeleteOwnerless removes the uploads of deleted accounts. It is safe to interrupt and to repeat.
 func (service *Service) DeleteOwnerless(ctx context.Context) error {
 	return service.deleteUploads(ctx, "owner_id IS NULL")

@@ -9,6 +9,7 @@ import (
 
 	"zameel/api"
 	"zameel/internal/apperror"
+	"zameel/internal/database"
 	"zameel/internal/model"
 	"zameel/internal/validation"
 )
@@ -27,23 +28,31 @@ func (service *Service) Search(ctx context.Context, viewer *model.User, filters 
 	if filters.Q != nil && validation.Trim(*filters.Q) != "" {
 		query = query.Where("search_terms @@ ?::tsquery", buildSearchQuery(*filters.Q))
 	}
-	if filters.CourseID != nil {
-		query = filterByCourse(query, *filters.CourseID)
-	}
 	if filters.Condition != nil {
 		query = query.Where("condition IN ?", *filters.Condition)
 	}
 	query, err := filterByPrice(query, filters)
+	if err == nil && filters.CourseID != nil {
+		query, err = service.filterByCourse(ctx, query, *filters.CourseID)
+	}
 	if err != nil {
 		return api.ListingPage{}, err
 	}
 	return service.queryPage(ctx, query, filters.Page)
 }
 
-// filterByCourse also matches the codes of the courses that were merged into courseID.
-func filterByCourse(query *gorm.DB, courseID string) *gorm.DB {
-	return query.Where(`status <> 'sold' AND course_code_key <> '' AND (university_id, course_code_key) IN
-		(SELECT university_id, code_key FROM courses WHERE ? IN (id, merged_into_id))`, courseID)
+// filterByCourse also matches the codes of the courses that were merged into courseID. It reads the
+// codes first, because with a subquery PostgreSQL would sort all of the course's listings for each page.
+func (service *Service) filterByCourse(ctx context.Context, query *gorm.DB, courseID string) (*gorm.DB, error) {
+	var course struct {
+		UniversityID string
+		CodeKeys     model.StringArray
+	}
+	err := service.DB.WithContext(ctx).Raw(`
+		SELECT university_id, array_agg(DISTINCT code_key) AS code_keys FROM courses
+		WHERE ? IN (id, merged_into_id) GROUP BY university_id`, courseID).Take(&course).Error
+	return query.Where("status <> 'sold' AND university_id = ? AND course_code_key <> '' AND course_code_key IN ?",
+		course.UniversityID, []string(course.CodeKeys)), database.MapNotFound(err, "course")
 }
 
 func filterByPrice(query *gorm.DB, filters api.ListListingsParams) (*gorm.DB, error) {

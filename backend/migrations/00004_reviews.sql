@@ -195,7 +195,7 @@ BEGIN
         VALUES ('star', round(change.score_thirds / 3.0)::text, change.score_thirds),
                ('course', course_id::text, change.score_thirds),
                ('term', term, change.score_thirds),
-               ('grade', grade, change.score_thirds)
+               ('grade', left(grade, 1), change.score_thirds)
         UNION ALL SELECT 'tag', tag, change.score_thirds FROM unnest(tags) tag
         UNION ALL SELECT 'dimension', key, 3 * value::int FROM jsonb_each(scores - '{quality,rating,difficulty}'::text[])
     ) facet (name, value, score_thirds)

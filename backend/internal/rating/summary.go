@@ -9,7 +9,7 @@ import (
 	"zameel/internal/model"
 )
 
-// summaryColumns selects a summaryRow from a table named entries and summaryJoins.
+// summaryColumns selects a SummaryRow from a table named entries and summaryJoins.
 const summaryColumns = `
 	entries.id, entries.type, entries.name, entries.name_ar, entries.code, entries.department, entries.status,
 	entries.university_id, university.name AS university_name, university.name_ar AS university_name_ar,
@@ -22,7 +22,8 @@ const summaryJoins = `
 	JOIN universities university ON university.id = entries.university_id
 	LEFT JOIN entry_stats stats ON stats.target_id = entries.id`
 
-type summaryRow struct {
+// SummaryRow is the result of summaryColumns. It is exported because GORM skips an unexported embedded struct.
+type SummaryRow struct {
 	ID               string
 	Type             api.EntryType
 	Name             string
@@ -44,12 +45,16 @@ type summaryRow struct {
 // LoadSummaries returns the entries with the given IDs, of any type, in the order of ids. It omits
 // an unknown ID and does not check that the viewer may see an entry.
 func LoadSummaries(ctx context.Context, db *gorm.DB, ids []string) ([]api.EntrySummary, error) {
-	var rows []summaryRow
-	err := db.WithContext(ctx).Raw(`
+	return scanSummaries(db.WithContext(ctx).Raw(`
 		SELECT `+summaryColumns+`
 		FROM unnest(?::uuid[]) WITH ORDINALITY AS requested (id, position)
 		JOIN entries USING (id) `+summaryJoins+`
-		ORDER BY position`, model.StringArray(ids)).Scan(&rows).Error
+		ORDER BY position`, model.StringArray(ids)))
+}
+
+func scanSummaries(query *gorm.DB) ([]api.EntrySummary, error) {
+	var rows []SummaryRow
+	err := query.Scan(&rows).Error
 	summaries := make([]api.EntrySummary, len(rows))
 	for index, row := range rows {
 		summaries[index] = row.toSummary()
@@ -57,7 +62,7 @@ func LoadSummaries(ctx context.Context, db *gorm.DB, ids []string) ([]api.EntryS
 	return summaries, err
 }
 
-func (row summaryRow) toSummary() api.EntrySummary {
+func (row SummaryRow) toSummary() api.EntrySummary {
 	summary := api.EntrySummary{
 		ID: row.ID, Type: row.Type, Name: row.Name, NameAr: row.NameAr, Code: row.Code, Department: row.Department,
 		City: row.City, CountryCode: row.CountryCode, Status: row.Status, Score: row.Score, ReviewCount: row.ReviewCount,
@@ -71,7 +76,7 @@ func (row summaryRow) toSummary() api.EntrySummary {
 	return summary
 }
 
-func (row summaryRow) toUniversitySummary() api.UniversitySummary {
+func (row SummaryRow) toUniversitySummary() api.UniversitySummary {
 	return api.UniversitySummary{
 		ID: row.UniversityID, Name: row.UniversityName, NameAr: row.UniversityNameAr,
 		CountryCode: row.CountryCode, Status: row.UniversityStatus,

@@ -1,0 +1,103 @@
+package review
+
+import (
+	"cmp"
+	"context"
+	"time"
+
+	"gorm.io/gorm"
+
+	"zameel/api"
+	"zameel/internal/model"
+	"zameel/internal/pagetoken"
+)
+
+// sortKey is the first key of a descending list order. Ties go to the newer review.
+type sortKey struct {
+	// expression is empty when the order has no key before created_at.
+	expression string
+	getValue   func(row reviewRow) int
+}
+
+var sortKeys = map[api.ReviewSort]sortKey{
+	api.ReviewSortNewest:  {"", func(reviewRow) int { return 0 }},
+	api.ReviewSortHelpful: {"helpful_count", func(row reviewRow) int { return row.HelpfulCount }},
+	api.ReviewSortHighest: {"score_thirds", func(row reviewRow) int { return row.ScoreThirds }},
+	api.ReviewSortLowest:  {"-score_thirds", func(row reviewRow) int { return -row.ScoreThirds }},
+}
+
+type cursor struct {
+	SortValue int
+	CreatedAt time.Time
+	ID        string
+}
+
+// List returns a page of the visible reviews of one entry.
+func (service *Service) List(ctx context.Context, viewer *model.User, params api.ListReviewsParams) (api.ReviewPage, error) {
+	db := service.DB.WithContext(ctx)
+	query := selectRows(db, viewer).Where("reviews.status = 'visible' AND target_id = (SELECT id FROM (?) target)",
+		SelectVisibleTarget(viewer, params.TargetType, params.TargetID))
+	if params.CourseID != nil {
+		query = query.Where("course_id = ? AND courses.status = 'approved'", *params.CourseID)
+	}
+	if params.IsVerified != nil && *params.IsVerified {
+		query = query.Where("is_verified")
+	}
+	page, err := service.loadPage(query, viewer, *cmp.Or(params.Sort, new(api.ReviewSortNewest)), params.Page)
+	if err == nil && len(page.Items) == 0 {
+		err = RequireVisibleTarget(db, viewer, params.TargetType, params.TargetID)
+	}
+	return page, err
+}
+
+// ListOwn returns a page of the author's reviews, newest first, hidden ones included.
+func (service *Service) ListOwn(ctx context.Context, author *model.User, token *string) (api.ReviewPage, error) {
+	query := selectRows(service.DB.WithContext(ctx), author).Where("author_id = ?", author.ID)
+	return service.loadPage(query, author, api.ReviewSortNewest, token)
+}
+
+// FindOwn returns the author's review of an entry, or nil.
+func (service *Service) FindOwn(ctx context.Context, author *model.User, targetID string) (*api.Review, error) {
+	var rows []reviewRow
+	err := selectRows(service.DB.WithContext(ctx), author).Where("author_id = ? AND target_id = ?", author.ID, targetID).Find(&rows).Error
+	if len(rows) == 0 {
+		return nil, err
+	}
+	return new(rows[0].toResponse(author)), err
+}
+
+func (service *Service) loadPage(query *gorm.DB, viewer *model.User, sort api.ReviewSort, token *string) (api.ReviewPage, error) {
+	after, err := pagetoken.Decode[cursor](service.PageTokens, token)
+	if err != nil {
+		return api.ReviewPage{}, err
+	}
+	key := sortKeys[sort]
+	var rows []reviewRow
+	if err := key.orderAfter(query, after).Limit(pagetoken.PageSize + 1).Find(&rows).Error; err != nil {
+		return api.ReviewPage{}, err
+	}
+	rows, nextPage, err := pagetoken.Paginate(service.PageTokens, rows, func(row reviewRow) cursor {
+		return cursor{SortValue: key.getValue(row), CreatedAt: row.CreatedAt, ID: row.ID}
+	})
+	page := api.ReviewPage{Items: make([]api.Review, len(rows)), NextPage: nextPage}
+	for index, row := range rows {
+		page.Items[index] = row.toResponse(viewer)
+	}
+	return page, err
+}
+
+// orderAfter sorts query and, unless after is nil, starts it after that position.
+func (key sortKey) orderAfter(query *gorm.DB, after *cursor) *gorm.DB {
+	if key.expression != "" {
+		query = query.Order(key.expression + " DESC")
+	}
+	query = query.Order("reviews.created_at DESC, reviews.id DESC")
+	switch {
+	case after == nil:
+		return query
+	case key.expression == "":
+		return query.Where("(reviews.created_at, reviews.id) < (?, ?)", after.CreatedAt, after.ID)
+	default:
+		return query.Where("("+key.expression+", reviews.created_at, reviews.id) < (?, ?, ?)", after.SortValue, after.CreatedAt, after.ID)
+	}
+}

@@ -24,7 +24,7 @@ func (service *Service) Delete(ctx context.Context, author *model.User, id strin
 			INSERT INTO deleted_reviews
 			SELECT * FROM deleted
 			WHERE status = 'hidden' OR EXISTS (
-				SELECT FROM reports WHERE target_type = 'review' AND target_id = deleted.id AND status = 'open'
+				SELECT FROM reports WHERE target_id = deleted.id AND status = 'open'
 			)`, id).Error
 	})
 	return response, err

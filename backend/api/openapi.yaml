@@ -936,6 +936,172 @@ paths:
           $ref: "#/components/responses/Error"
       security:
         - session: []
+  /universities/{id}:
+    get:
+      operationId: getUniversity
+      summary: Read a university with its averages.
+      x-access: guest
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The university.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/University"
+        default:
+          $ref: "#/components/responses/Error"
+      security:
+        - {}
+        - session: []
+  /universities/{id}/professors:
+    get:
+      operationId: listUniversityProfessors
+      summary: List the approved professors of a university.
+      x-access: guest
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - name: sort
+          in: query
+          schema:
+            $ref: "#/components/schemas/EntrySort"
+        - name: department
+          in: query
+          description: A value of `departments`.
+          schema:
+            type: string
+            maxLength: 200
+        - $ref: "#/components/parameters/Page"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/UniversityEntryPage"
+        default:
+          $ref: "#/components/responses/Error"
+      security:
+        - {}
+        - session: []
+  /universities/{id}/courses:
+    get:
+      operationId: listUniversityCourses
+      summary: List the approved courses of a university.
+      x-access: guest
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - name: sort
+          in: query
+          schema:
+            $ref: "#/components/schemas/EntrySort"
+        - name: department
+          in: query
+          description: A value of `departments`.
+          schema:
+            type: string
+            maxLength: 200
+        - $ref: "#/components/parameters/Page"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/UniversityEntryPage"
+        default:
+          $ref: "#/components/responses/Error"
+      security:
+        - {}
+        - session: []
+  /professors/{id}:
+    get:
+      operationId: getProfessor
+      summary: Read a professor with the averages of each course and term. A merged ID gives the surviving entry.
+      x-access: guest
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The professor.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Professor"
+        default:
+          $ref: "#/components/responses/Error"
+      security:
+        - {}
+        - session: []
+  /courses/{id}:
+    get:
+      operationId: getCourse
+      summary: Read a course with its averages and ranked professors. A merged ID gives the surviving entry.
+      x-access: guest
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The course.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Course"
+        default:
+          $ref: "#/components/responses/Error"
+      security:
+        - {}
+        - session: []
+  /me/saved-entries:
+    get:
+      operationId: listSavedEntries
+      summary: List all of one's saved professors and courses, last saved first.
+      x-access: account
+      responses:
+        "200":
+          description: The only page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SavedEntryPage"
+        default:
+          $ref: "#/components/responses/Error"
+      security:
+        - session: []
+  /me/saved-entries/{id}:
+    put:
+      operationId: saveEntry
+      summary: Save a professor or a course. An account holds at most 100.
+      x-access: student
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SavedEntryCreation"
+      responses:
+        "204":
+          description: The entry is saved.
+        default:
+          $ref: "#/components/responses/Error"
+      security:
+        - session: []
+    delete:
+      operationId: unsaveEntry
+      summary: Remove a saved professor or course.
+      x-access: student
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "204":
+          description: The entry is not saved.
+        default:
+          $ref: "#/components/responses/Error"
+      security:
+        - session: []
   /reports:
     post:
       operationId: createReport
@@ -1001,6 +1167,172 @@ paths:
       responses:
         "204":
           description: The user is not blocked.
+        default:
+          $ref: "#/components/responses/Error"
+      security:
+        - session: []
+  /reviews:
+    get:
+      operationId: listReviews
+      summary: List the visible reviews of a university, professor or course.
+      x-access: guest
+      parameters:
+        - name: targetType
+          in: query
+          required: true
+          schema:
+            $ref: "#/components/schemas/EntryType"
+        - name: targetId
+          in: query
+          required: true
+          schema:
+            $ref: "#/components/schemas/Id"
+        - name: sort
+          in: query
+          schema:
+            $ref: "#/components/schemas/ReviewSort"
+        - name: courseId
+          in: query
+          description: Only reviews of a professor in this course.
+          schema:
+            $ref: "#/components/schemas/Id"
+        - name: isVerified
+          in: query
+          description: True keeps only reviews by verified students.
+          schema:
+            type: boolean
+        - $ref: "#/components/parameters/Page"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ReviewPage"
+        default:
+          $ref: "#/components/responses/Error"
+      security:
+        - {}
+        - session: []
+    post:
+      operationId: createReview
+      summary: Review an approved entry, or a pending one that the author suggested.
+      x-access: student
+      parameters:
+        - $ref: "#/components/parameters/IdempotencyKey"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ReviewCreation"
+      responses:
+        "201":
+          description: The new review.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Review"
+        "409":
+          description: The author has already reviewed this target.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ReviewConflict"
+        default:
+          $ref: "#/components/responses/Error"
+      security:
+        - session: []
+  /reviews/{id}:
+    patch:
+      operationId: updateReview
+      summary: Edit one's own review. A hidden review stays hidden.
+      x-access: student
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ReviewUpdate"
+      responses:
+        "200":
+          description: The edited review.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Review"
+        default:
+          $ref: "#/components/responses/Error"
+      security:
+        - session: []
+    delete:
+      operationId: deleteReview
+      summary: Delete one's own review. Its hidden status and open reports pass to the author's next review of the target.
+      x-access: student
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The deleted review.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Review"
+        default:
+          $ref: "#/components/responses/Error"
+      security:
+        - session: []
+  /reviews/{id}/helpful-vote:
+    put:
+      operationId: addHelpfulVote
+      summary: Mark another student's review as helpful. Voters are never disclosed.
+      x-access: student
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The state after the vote.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/HelpfulVote"
+        default:
+          $ref: "#/components/responses/Error"
+      security:
+        - session: []
+    delete:
+      operationId: removeHelpfulVote
+      summary: Withdraw a helpful vote.
+      x-access: student
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The state after the withdrawal.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/HelpfulVote"
+        default:
+          $ref: "#/components/responses/Error"
+      security:
+        - session: []
+  /me/reviews:
+    get:
+      operationId: listMyReviews
+      summary: List one's own reviews, newest first, hidden ones included.
+      x-access: account
+      parameters:
+        - $ref: "#/components/parameters/Page"
+      responses:
+        "200":
+          description: One page.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MyReviewPage"
         default:
           $ref: "#/components/responses/Error"
       security:
@@ -3060,6 +3392,362 @@ components:
           type: integer
           nullable: true
           description: Null unless the entry is a reviewed professor.
+    EntrySort:
+      description: "`top` (the default) and `easiest` weigh the review count, and put entries with no reviews last."
+      type: string
+      enum:
+        - top
+        - most_reviewed
+        - easiest
+        - name
+    UniversityEntryPage:
+      type: object
+      required:
+        - items
+        - nextPage
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/EntrySummary"
+        nextPage:
+          type: string
+          nullable: true
+        departments:
+          type: array
+          items:
+            type: string
+          description: On the first page only.
+    SavedEntryType:
+      type: string
+      enum:
+        - professor
+        - course
+    SavedEntryCreation:
+      type: object
+      required:
+        - targetType
+      properties:
+        targetType:
+          $ref: "#/components/schemas/SavedEntryType"
+    SavedEntryPage:
+      type: object
+      required:
+        - items
+        - nextPage
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/EntrySummary"
+        nextPage:
+          type: string
+          nullable: true
+    StarCounts:
+      description: The number of reviews whose overall score rounds to 1, 2, 3, 4 and 5.
+      type: array
+      items:
+        type: integer
+    TagCount:
+      type: object
+      required:
+        - tag
+        - count
+      properties:
+        tag:
+          $ref: "#/components/schemas/ReviewTag"
+        count:
+          type: integer
+    GradeCount:
+      type: object
+      required:
+        - letter
+        - count
+      properties:
+        letter:
+          type: string
+          description: A, B, C, D or F, plus and minus grades included.
+        count:
+          type: integer
+    TermRating:
+      type: object
+      required:
+        - term
+        - avgQuality
+        - reviewCount
+      properties:
+        term:
+          $ref: "#/components/schemas/ReviewTerm"
+        avgQuality:
+          type: number
+          format: double
+        reviewCount:
+          type: integer
+    ProfessorCourse:
+      description: A course, with one professor's averages in it.
+      type: object
+      required:
+        - id
+        - code
+        - title
+        - avgQuality
+        - avgDifficulty
+        - takeAgainPct
+        - reviewCount
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        code:
+          type: string
+        title:
+          type: string
+        avgQuality:
+          type: number
+          format: double
+        avgDifficulty:
+          type: number
+          format: double
+        takeAgainPct:
+          type: integer
+        reviewCount:
+          type: integer
+    CourseProfessor:
+      description: A professor, with their averages in one course.
+      type: object
+      required:
+        - id
+        - name
+        - nameAr
+        - avgQuality
+        - avgDifficulty
+        - takeAgainPct
+        - reviewCount
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        name:
+          type: string
+        nameAr:
+          type: string
+        avgQuality:
+          type: number
+          format: double
+        avgDifficulty:
+          type: number
+          format: double
+        takeAgainPct:
+          type: integer
+        reviewCount:
+          type: integer
+    University:
+      type: object
+      required:
+        - id
+        - name
+        - nameAr
+        - city
+        - countryCode
+        - lat
+        - lng
+        - website
+        - status
+        - avgOverall
+        - avgFacilities
+        - avgPrograms
+        - avgStudentLife
+        - reviewCount
+        - starCounts
+        - professorCount
+        - courseCount
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        name:
+          type: string
+        nameAr:
+          type: string
+        city:
+          type: string
+        countryCode:
+          type: string
+        lat:
+          type: number
+          format: double
+          nullable: true
+        lng:
+          type: number
+          format: double
+          nullable: true
+        website:
+          type: string
+        status:
+          $ref: "#/components/schemas/EntryStatus"
+        avgOverall:
+          type: number
+          format: double
+          nullable: true
+        avgFacilities:
+          type: number
+          format: double
+          nullable: true
+        avgPrograms:
+          type: number
+          format: double
+          nullable: true
+        avgStudentLife:
+          type: number
+          format: double
+          nullable: true
+        reviewCount:
+          type: integer
+        starCounts:
+          $ref: "#/components/schemas/StarCounts"
+        professorCount:
+          type: integer
+        courseCount:
+          type: integer
+        myReview:
+          $ref: "#/components/schemas/Review"
+    Professor:
+      type: object
+      required:
+        - id
+        - name
+        - nameAr
+        - universityId
+        - university
+        - department
+        - status
+        - avgQuality
+        - avgDifficulty
+        - takeAgainPct
+        - reviewCount
+        - universityAverage
+        - starCounts
+        - tags
+        - grades
+        - terms
+        - courses
+        - isSaved
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        name:
+          type: string
+        nameAr:
+          type: string
+        universityId:
+          $ref: "#/components/schemas/Id"
+        university:
+          $ref: "#/components/schemas/UniversitySummary"
+        department:
+          type: string
+        status:
+          $ref: "#/components/schemas/EntryStatus"
+        avgQuality:
+          type: number
+          format: double
+          nullable: true
+        avgDifficulty:
+          type: number
+          format: double
+          nullable: true
+        takeAgainPct:
+          type: integer
+          nullable: true
+        reviewCount:
+          type: integer
+        universityAverage:
+          type: number
+          format: double
+          nullable: true
+          description: The mean over the reviews of all professors of the university.
+        starCounts:
+          $ref: "#/components/schemas/StarCounts"
+        tags:
+          type: array
+          description: Most frequent first.
+          items:
+            $ref: "#/components/schemas/TagCount"
+        grades:
+          type: array
+          description: Empty with fewer than 5 reported grades.
+          items:
+            $ref: "#/components/schemas/GradeCount"
+        terms:
+          type: array
+          description: Oldest first.
+          items:
+            $ref: "#/components/schemas/TermRating"
+        courses:
+          type: array
+          description: Most reviewed first.
+          items:
+            $ref: "#/components/schemas/ProfessorCourse"
+        isSaved:
+          type: boolean
+        myReview:
+          $ref: "#/components/schemas/Review"
+    Course:
+      type: object
+      required:
+        - id
+        - code
+        - title
+        - universityId
+        - university
+        - status
+        - avgRating
+        - avgDifficulty
+        - avgWorkload
+        - reviewCount
+        - universityAverage
+        - starCounts
+        - professors
+        - isSaved
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        code:
+          type: string
+        title:
+          type: string
+        universityId:
+          $ref: "#/components/schemas/Id"
+        university:
+          $ref: "#/components/schemas/UniversitySummary"
+        status:
+          $ref: "#/components/schemas/EntryStatus"
+        avgRating:
+          type: number
+          format: double
+          nullable: true
+        avgDifficulty:
+          type: number
+          format: double
+          nullable: true
+        avgWorkload:
+          type: number
+          format: double
+          nullable: true
+        reviewCount:
+          type: integer
+        universityAverage:
+          type: number
+          format: double
+          nullable: true
+          description: The mean over the reviews of all courses of the university.
+        starCounts:
+          $ref: "#/components/schemas/StarCounts"
+        professors:
+          type: array
+          description: The 50 best ranked in this course.
+          items:
+            $ref: "#/components/schemas/CourseProfessor"
+        isSaved:
+          type: boolean
+        myReview:
+          $ref: "#/components/schemas/Review"
     ReportReason:
       type: string
       enum:
@@ -3110,6 +3798,263 @@ components:
         nextPage:
           type: string
           nullable: true
+    ReviewSort:
+      type: string
+      enum:
+        - newest
+        - helpful
+        - highest
+        - lowest
+      description: The default is newest.
+    ReviewStatus:
+      type: string
+      enum:
+        - visible
+        - hidden
+    ReviewTag:
+      type: string
+      enum:
+        - clear_lectures
+        - fair_exams
+        - caring
+        - helpful_feedback
+        - easy_to_reach
+        - inspiring
+        - heavy_homework
+        - strict_attendance
+        - tough_grader
+        - frequent_quizzes
+        - group_projects
+        - reads_slides
+    ReviewScores:
+      description: A professor has `quality` and `difficulty`; a course has `rating`, `difficulty` and `workload`; a
+        university has `facilities`, `programs` and `studentLife`.
+      type: object
+      maxProperties: 3
+      additionalProperties:
+        type: integer
+        minimum: 1
+        maximum: 5
+      example:
+        quality: 5
+        difficulty: 3
+    ReviewTerm:
+      type: string
+      maxLength: 11
+      pattern: ^20[0-9]{2}-(winter|spring|summer|fall)$
+      example: 2026-fall
+    ReviewCreation:
+      description: Only a professor review has the fields after `text`; it requires `courseId`, `term` and `wouldTakeAgain`.
+      type: object
+      required:
+        - targetType
+        - targetId
+        - scores
+        - text
+      properties:
+        targetType:
+          $ref: "#/components/schemas/EntryType"
+        targetId:
+          $ref: "#/components/schemas/Id"
+        scores:
+          $ref: "#/components/schemas/ReviewScores"
+        text:
+          type: string
+          minLength: 30
+          maxLength: 1500
+        courseId:
+          $ref: "#/components/schemas/Id"
+        term:
+          $ref: "#/components/schemas/ReviewTerm"
+        wouldTakeAgain:
+          type: boolean
+        grade:
+          type: string
+          nullable: true
+          maxLength: 2
+          pattern: ^([A-D][+-]?|F)$
+          example: B+
+        tags:
+          type: array
+          maxItems: 3
+          uniqueItems: true
+          items:
+            $ref: "#/components/schemas/ReviewTag"
+    ReviewUpdate:
+      description: An absent field or score keeps its value.
+      type: object
+      properties:
+        scores:
+          $ref: "#/components/schemas/ReviewScores"
+        text:
+          type: string
+          minLength: 30
+          maxLength: 1500
+        courseId:
+          $ref: "#/components/schemas/Id"
+        term:
+          $ref: "#/components/schemas/ReviewTerm"
+        wouldTakeAgain:
+          type: boolean
+        grade:
+          description: Null removes the grade.
+          type: string
+          nullable: true
+          maxLength: 2
+          pattern: ^([A-D][+-]?|F)$
+          example: B+
+          x-go-type: json.RawMessage
+          x-go-type-skip-optional-pointer: true
+        tags:
+          type: array
+          maxItems: 3
+          uniqueItems: true
+          items:
+            $ref: "#/components/schemas/ReviewTag"
+    ReviewCourse:
+      type: object
+      required:
+        - id
+        - code
+        - title
+        - status
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        code:
+          type: string
+        title:
+          type: string
+        status:
+          $ref: "#/components/schemas/EntryStatus"
+    Review:
+      description: A review never names its author. `grade`, `createdAt`, `updatedAt` and a course that is not approved are
+        sent to the author only.
+      type: object
+      required:
+        - id
+        - targetType
+        - targetId
+        - scores
+        - score
+        - text
+        - tags
+        - isVerified
+        - helpfulCount
+        - isHelpful
+        - isMine
+        - status
+        - month
+      properties:
+        id:
+          $ref: "#/components/schemas/Id"
+        targetType:
+          $ref: "#/components/schemas/EntryType"
+        targetId:
+          $ref: "#/components/schemas/Id"
+        scores:
+          $ref: "#/components/schemas/ReviewScores"
+        score:
+          type: number
+          format: double
+          description: The quality, the rating, or the mean of the three university scores.
+        text:
+          type: string
+        courseId:
+          $ref: "#/components/schemas/Id"
+        course:
+          $ref: "#/components/schemas/ReviewCourse"
+        term:
+          $ref: "#/components/schemas/ReviewTerm"
+        wouldTakeAgain:
+          type: boolean
+        tags:
+          type: array
+          items:
+            $ref: "#/components/schemas/ReviewTag"
+        isVerified:
+          type: boolean
+          description: The author wrote it as a verified student of the target's university.
+        helpfulCount:
+          type: integer
+        isHelpful:
+          type: boolean
+          description: The viewer marked it as helpful.
+        isMine:
+          type: boolean
+        status:
+          $ref: "#/components/schemas/ReviewStatus"
+        month:
+          type: string
+          description: The month of creation in UTC.
+          example: 2026-11
+        grade:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
+    ReviewConflict:
+      type: object
+      required:
+        - code
+        - message
+        - review
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+        review:
+          $ref: "#/components/schemas/Review"
+    ReviewPage:
+      type: object
+      required:
+        - items
+        - nextPage
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Review"
+        nextPage:
+          type: string
+          nullable: true
+    MyReview:
+      type: object
+      required:
+        - review
+        - target
+      properties:
+        review:
+          $ref: "#/components/schemas/Review"
+        target:
+          $ref: "#/components/schemas/EntrySummary"
+    MyReviewPage:
+      type: object
+      required:
+        - items
+        - nextPage
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/MyReview"
+        nextPage:
+          type: string
+          nullable: true
+    HelpfulVote:
+      type: object
+      required:
+        - isHelpful
+        - helpfulCount
+      properties:
+        isHelpful:
+          type: boolean
+        helpfulCount:
+          type: integer
     SearchText:
       type: string
       maxLength: 200

@@ -1,7 +1,7 @@
 -- +goose Up
 CREATE TABLE reviews (
     id               uuid PRIMARY KEY,
-    -- The row ID that the create request proposed. It identifies a retry when id came from deleted_reviews.
+    -- Identifies a retry. It is not the id, because the author's other rows can derive from the same idempotency key.
     request_id       uuid,
     author_id        uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     target_type      text NOT NULL CHECK (target_type IN ('university', 'professor', 'course')),

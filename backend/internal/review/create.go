@@ -3,6 +3,7 @@ package review
 import (
 	"context"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
@@ -23,7 +24,7 @@ func (*ExistsError) Error() string {
 // second review of the target fails with an *ExistsError.
 func (service *Service) Create(ctx context.Context, author *model.User, requestID string, creation api.ReviewCreation) (api.Review, error) {
 	review := model.Review{
-		ID: requestID, RequestID: &requestID, AuthorID: author.ID, Status: api.ReviewStatusVisible,
+		ID: uuid.NewString(), RequestID: &requestID, AuthorID: author.ID, Status: api.ReviewStatusVisible,
 		TargetType: creation.TargetType, TargetID: creation.TargetID, Scores: creation.Scores, Text: creation.Text,
 		CourseID: creation.CourseID, Term: creation.Term, WouldTakeAgain: creation.WouldTakeAgain, Grade: creation.Grade,
 	}
@@ -39,8 +40,7 @@ func (service *Service) Create(ctx context.Context, author *model.User, requestI
 			return err
 		}
 		findStored := func() *gorm.DB {
-			return selectRows(tx, author).
-				Where("author_id = ? AND (target_id = ? OR reviews.id = ?)", author.ID, review.TargetID, requestID).Limit(1).Find(&stored)
+			return selectRows(tx, author).Where("author_id = ? AND target_id = ?", author.ID, review.TargetID).Find(&stored)
 		}
 		// This lookup precedes that of deleted_reviews, so that a concurrent deletion cannot escape both.
 		if result := findStored(); result.Error != nil || result.RowsAffected > 0 {

@@ -7,6 +7,7 @@ import (
 
 	"zameel/api"
 	"zameel/internal/apperror"
+	"zameel/internal/entrytext"
 	"zameel/internal/search"
 	"zameel/internal/textnorm"
 )
@@ -54,7 +55,7 @@ func buildFieldUpdates(entryType api.EntryType, current entry, changes api.Entry
 	if department := getText(changes.Department); changes.Department != nil {
 		addUpdate(api.EntryFieldDepartment, current.Department, department, map[string]any{"department": department})
 	}
-	if code := CleanCourseCode(getText(changes.Code)); changes.Code != nil {
+	if code := entrytext.CleanCode(getText(changes.Code)); changes.Code != nil {
 		if err := requireSearchable("code", code); err != nil {
 			return nil, err
 		}

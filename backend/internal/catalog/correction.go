@@ -10,6 +10,7 @@ import (
 	"zameel/api"
 	"zameel/internal/apperror"
 	"zameel/internal/database"
+	"zameel/internal/entrytext"
 	"zameel/internal/model"
 )
 
@@ -82,7 +83,7 @@ func GetCorrections(db *gorm.DB, ids []string) (map[string]api.Correction, error
 			return nil, err
 		}
 		corrections[row.ID] = api.Correction{
-			ID: row.ID, TargetType: row.TargetType, TargetID: row.TargetID, TargetName: CleanText(target.Code + " " + target.Name),
+			ID: row.ID, TargetType: row.TargetType, TargetID: row.TargetID, TargetName: entrytext.Clean(target.Code + " " + target.Name),
 			Changes: toFieldChanges(updates), Note: row.Note, Status: row.Status, CreatedAt: row.CreatedAt,
 		}
 	}

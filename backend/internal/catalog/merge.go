@@ -8,16 +8,19 @@ import (
 
 	"zameel/api"
 	"zameel/internal/apperror"
+	"zameel/internal/entrytext"
 	"zameel/internal/model"
 	"zameel/internal/search"
 )
 
 // moveReferenceStatements re-point every row from @source to @target. Triggers update the averages.
 var moveReferenceStatements = []string{
-	// An author who reviewed both entries keeps one review: a visible one, then the last edited.
+	`SELECT FROM reviews WHERE target_id IN (@source, @target) OR course_id = @source ORDER BY id FOR UPDATE`,
+	// An author who reviewed both entries keeps one review: a hidden one, so that a merge undoes
+	// no moderation, or else the last edited.
 	`DELETE FROM reviews WHERE id IN (
 		SELECT id FROM (
-			SELECT id, row_number() OVER (PARTITION BY author_id ORDER BY status = 'visible' DESC, updated_at DESC, target_id = @target DESC) AS rank
+			SELECT id, row_number() OVER (PARTITION BY author_id ORDER BY status = 'hidden' DESC, updated_at DESC, target_id = @target DESC) AS rank
 			FROM reviews WHERE target_id IN (@source, @target)
 		) ranked WHERE rank > 1)`,
 	`UPDATE reviews SET target_id = @target WHERE target_id = @source`,
@@ -76,7 +79,7 @@ func lockMergePair(tx *gorm.DB, entryType api.EntryType, sourceID, targetID stri
 // buildMergedColumns fills the target's empty fields from the source and adds the source's names as aliases.
 func buildMergedColumns(entryType api.EntryType, source, target entry) map[string]any {
 	nameAr := cmp.Or(target.NameAr, source.NameAr)
-	aliases := AddAliases(target.Aliases,
+	aliases := entrytext.AddAliases(target.Aliases,
 		[]string{target.Name, nameAr, target.Code},
 		append([]string{source.Name, source.NameAr, source.Code}, source.Aliases...))
 	columns := map[string]any{"aliases": model.StringArray(aliases)}

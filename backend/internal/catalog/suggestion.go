@@ -8,6 +8,7 @@ import (
 
 	"zameel/api"
 	"zameel/internal/apperror"
+	"zameel/internal/entrytext"
 	"zameel/internal/model"
 	"zameel/internal/search"
 	"zameel/internal/textnorm"
@@ -49,7 +50,7 @@ func (service *Service) CreateSuggestion(ctx context.Context, viewer *model.User
 
 // buildPendingRow validates suggestion and returns it as an entry and as the model struct to insert.
 func buildPendingRow(tx *gorm.DB, viewer *model.User, id string, suggestion api.Suggestion) (entry, any, error) {
-	draft := entry{ID: id, Name: CleanText(suggestion.Name), Status: api.EntryStatusPending}
+	draft := entry{ID: id, Name: entrytext.Clean(suggestion.Name), Status: api.EntryStatusPending}
 	if err := requireSearchable("name", draft.Name); err != nil {
 		return entry{}, nil, err
 	}
@@ -72,7 +73,7 @@ func buildPendingRow(tx *gorm.DB, viewer *model.User, id string, suggestion api.
 			Department: draft.Department, Status: draft.Status, SuggestedByID: &viewer.ID,
 		}, nil
 	}
-	draft.Code = CleanCourseCode(getText(suggestion.Code))
+	draft.Code = entrytext.CleanCode(getText(suggestion.Code))
 	return draft, &model.Course{
 		ID: id, UniversityID: draft.UniversityID, Code: draft.Code, CodeKey: textnorm.FoldCode(draft.Code),
 		Title: draft.Name, Status: draft.Status, SuggestedByID: &viewer.ID,

@@ -31,7 +31,10 @@ CREATE INDEX reviews_newest ON reviews (target_id, created_at, id);
 CREATE INDEX reviews_helpful ON reviews (target_id, helpful_count, created_at, id) WHERE status = 'visible';
 CREATE INDEX reviews_highest ON reviews (target_id, score_thirds, created_at, id) WHERE status = 'visible';
 CREATE INDEX reviews_lowest ON reviews (target_id, (-score_thirds), created_at, id) WHERE status = 'visible';
-CREATE INDEX reviews_course ON reviews (course_id, target_id, created_at, id) WHERE course_id IS NOT NULL;
+CREATE INDEX reviews_course_newest ON reviews (course_id, target_id, created_at, id) WHERE course_id IS NOT NULL;
+CREATE INDEX reviews_course_helpful ON reviews (course_id, target_id, helpful_count, created_at, id) WHERE course_id IS NOT NULL;
+CREATE INDEX reviews_course_highest ON reviews (course_id, target_id, score_thirds, created_at, id) WHERE course_id IS NOT NULL;
+CREATE INDEX reviews_course_lowest ON reviews (course_id, target_id, (-score_thirds), created_at, id) WHERE course_id IS NOT NULL;
 
 -- A hidden or reported review that its author deleted. The author's next review of the target
 -- takes this id and status, and so keeps the reports and the moderator's decision.

@@ -45,9 +45,10 @@ type SummaryRow struct {
 // LoadSummaries returns the entries with the given IDs, of any type, in the order of ids. It omits
 // an unknown ID and does not check that the viewer may see an entry.
 func LoadSummaries(ctx context.Context, db *gorm.DB, ids []string) ([]api.EntrySummary, error) {
+	// The subquery hides the array's length from the planner, which otherwise plans each short list anew.
 	return scanSummaries(db.WithContext(ctx).Raw(`
 		SELECT `+summaryColumns+`
-		FROM unnest(?::uuid[]) WITH ORDINALITY AS requested (id, position)
+		FROM unnest((SELECT ?::uuid[])) WITH ORDINALITY AS requested (id, position)
 		JOIN entries USING (id) `+summaryJoins+`
 		ORDER BY position`, model.StringArray(ids)))
 }

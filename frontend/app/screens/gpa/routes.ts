@@ -1,0 +1,5 @@
+import { GpaScreen } from './GpaScreen';
+
+export const gpaRoutes = {
+  Gpa: { screen: GpaScreen, linking: 'gpa' },
+};

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { TabHeader } from '../../../components/ui/Header';
+import { Screen } from '../../../components/ui/Screen';
+
+export function ProfileScreen(): ReactElement {
+  return <Screen header={<TabHeader title="Profile" />} />;
+}

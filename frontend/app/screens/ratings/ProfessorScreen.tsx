@@ -1,0 +1,8 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Header } from '../../../components/ui/Header';
+import { Screen } from '../../../components/ui/Screen';
+
+export function ProfessorScreen(_: StaticScreenProps<{ id: string }>): ReactElement {
+  return <Screen header={<Header title="Professor" />} />;
+}

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { Header } from '../../../components/ui/Header';
+import { Screen } from '../../../components/ui/Screen';
+
+export function MyReviewsScreen(): ReactElement {
+  return <Screen header={<Header title="MyReviews" />} />;
+}

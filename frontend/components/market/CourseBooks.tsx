@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function CourseBooks(_: { universityId: string; courseCode: string }): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,83 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { type PropsWithChildren, type ReactElement, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '../../theme/ThemeProvider';
+import { IconButton } from './IconButton';
+import { SectionHeader } from './SectionHeader';
+
+type SheetProps = PropsWithChildren<{ title: string; subtitle?: string; onClose: () => void }>;
+
+function Backdrop(props: BottomSheetBackdropProps): ReactElement {
+  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.6} accessible={false} />;
+}
+
+/** A bottom sheet that is open while it is mounted: `{isOpen && <Sheet onClose={…} />}`. */
+export function Sheet({ title, subtitle, onClose, children }: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const modal = useRef<BottomSheetModal>(null);
+  const isMounted = useRef(false);
+
+  useEffect(() => {
+    isMounted.current = true;
+    Keyboard.dismiss();
+    modal.current?.present();
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      modal.current?.dismiss();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <BottomSheetModal
+      ref={modal}
+      // An unmounted sheet still animates out and reports it, by which time another may have opened.
+      onDismiss={() => isMounted.current && onClose()}
+      stackBehavior="push"
+      accessible={false}
+      accessibilityRole="none"
+      topInset={insets.top + 16}
+      keyboardBlurBehavior="restore"
+      backdropComponent={Backdrop}
+      backgroundComponent={null}
+      handleComponent={null}
+    >
+      <BottomSheetScrollView
+        keyboardShouldPersistTaps="handled"
+        style={{ borderTopLeftRadius: 28, borderTopRightRadius: 28, backgroundColor: colors.background }}
+      >
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          className="w-full max-w-content gap-4 self-center px-5 pt-2.5"
+          style={{ paddingBottom: insets.bottom + 20 }}
+        >
+          <View className="-mb-2 h-1 w-10 self-center rounded-full bg-outline" />
+          <SectionHeader
+            title={title}
+            subtitle={subtitle}
+            action={<IconButton icon="close" label={t('common.close')} onPress={() => modal.current?.dismiss()} />}
+          />
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}

@@ -1,0 +1,3 @@
+import type { Notifier } from '../../services/notifications/notifier';
+
+export const fakeNotifier: Notifier = {};

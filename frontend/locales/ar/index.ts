@@ -1,0 +1,15 @@
+export { account } from './account';
+export { assistant } from './assistant';
+export { catalog } from './catalog';
+export { chat } from './chat';
+export { common } from './common';
+export { gpa } from './gpa';
+export { market } from './market';
+export { moderation } from './moderation';
+export { notifications } from './notifications';
+export { profile } from './profile';
+export { ratings } from './ratings';
+export { reviews } from './reviews';
+export { search } from './search';
+export { timeline } from './timeline';
+export { uploads } from './uploads';

@@ -1,0 +1,34 @@
+import type { Notifier } from './notifications/notifier';
+
+export type TokenStorage = {
+  read(): Promise<string | null>;
+  write(token: string): Promise<void>;
+  remove(): Promise<void>;
+};
+
+export type Sharer = {
+  shareText(text: string): Promise<void>;
+  shareJsonFile(fileName: string, content: string): Promise<void>;
+};
+
+/** What an entry point hands to the app: the phone's real services, or the stand-ins of dev/ and tests/. */
+export type DeviceServices = {
+  apiUrl: string;
+  tokenStorage: TokenStorage;
+  /** Resolves to a Google ID token, or to null when the user cancels. Absent when the build has no Google client. */
+  requestGoogleIdToken?: () => Promise<string | null>;
+  applyLayoutDirection(isRtl: boolean): Promise<void>;
+  sharer: Sharer;
+  notifier: Notifier;
+};
+
+let installedServices: DeviceServices | undefined;
+
+export function installDevice(services: DeviceServices): void {
+  installedServices = services;
+}
+
+export function getDevice(): DeviceServices {
+  if (!installedServices) throw new Error('getDevice was called before the entry point called installDevice');
+  return installedServices;
+}

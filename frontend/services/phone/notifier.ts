@@ -1,0 +1,3 @@
+import type { Notifier } from '../notifications/notifier';
+
+export const phoneNotifier: Notifier = {};

@@ -1,0 +1,40 @@
+import { loadDrafts } from '../stores/drafts';
+import { getAccountId, loadSession, session$ } from '../stores/session';
+import { loadSettings } from '../stores/settings';
+import { promptAfterExpiry } from './account/access';
+import { watchConnectivity } from './connectivity';
+import { persistQueryCache, resetQueryCache, restoreQueryCache } from './queryPersistence';
+import { maintainSocket } from './socket';
+
+/** Reads what the first screen needs from the device. It makes no network request. */
+export async function loadStoredState(): Promise<void> {
+  await Promise.all([loadSettings(), loadSession(), loadDrafts()]);
+  await restoreQueryCache();
+}
+
+/** Starts the services that run as long as the app, until the returned function is called. */
+export function startServices(): () => void {
+  const stopFunctions = [
+    watchConnectivity(),
+    maintainSocket(),
+    scopeCacheToAccount(),
+    session$.expiredAccountId.onChange(({ value }) => value && promptAfterExpiry()),
+  ];
+  return () => stopFunctions.forEach((stop) => stop());
+}
+
+function scopeCacheToAccount(): () => void {
+  let accountId = getAccountId();
+  let stopPersisting = persistQueryCache();
+  const stopWatchingUser = session$.user.onChange(() => {
+    if (accountId === getAccountId()) return;
+    accountId = getAccountId();
+    stopPersisting();
+    stopPersisting = persistQueryCache();
+    resetQueryCache();
+  });
+  return () => {
+    stopWatchingUser();
+    stopPersisting();
+  };
+}

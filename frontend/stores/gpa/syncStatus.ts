@@ -1,0 +1,3 @@
+export function hasUnsyncedGpaEdits(): boolean {
+  return false;
+}

@@ -1,0 +1,73 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+import { i18n } from '../../../locales/i18n';
+import { type Account, type DemoLogin, signInAs } from './accounts';
+import { apiUrl } from './environment';
+import { expect, test } from './fixtures';
+
+/** One screen in one state. `npm run screenshots` captures it, and `npm test` checks its accessibility. */
+export type Scene = {
+  name: string;
+  /** A demo login, or a function that makes an account. Without it the scene is a guest's. */
+  account?: DemoLogin | (() => Promise<Account>);
+  path: string | ((account: Account | undefined) => Promise<string>);
+  /** `loading` and `error` restart with no cache against a stalled or failing API; `offline` disconnects after loading. */
+  state?: 'loading' | 'error' | 'offline';
+  /** Brings the screen into its state. `t` translates into the language under test. */
+  prepare?: (page: Page, t: TFunction) => Promise<unknown>;
+};
+
+const ANIMATION_MS = 700;
+
+async function waitUntilLoaded(page: Page, t: TFunction) {
+  await page.getByRole('button').or(page.getByRole('tab')).first().waitFor();
+  await expect(page.getByRole('progressbar', { name: t('common.loading'), exact: true })).toHaveCount(0);
+}
+
+async function restartWithBrokenApi(page: Page, state: 'loading' | 'error') {
+  await page.route(
+    (url) => url.origin === apiUrl && url.pathname !== '/healthz',
+    (route) => (state === 'error' ? route.fulfill({ status: 500, json: { code: 'internal' } }) : undefined),
+  );
+  await page.addInitScript(() => localStorage.removeItem('query-cache:v1'));
+  await page.reload();
+  await page.getByRole('button').or(page.getByRole('tab')).first().waitFor();
+}
+
+async function enterState(page: Page, scene: Scene, t: TFunction) {
+  if (scene.state === 'loading' || scene.state === 'error') await restartWithBrokenApi(page, scene.state);
+  if (scene.state !== 'loading') await waitUntilLoaded(page, t);
+  await scene.prepare?.(page, t);
+  if (scene.state === 'offline') {
+    await waitUntilLoaded(page, t);
+    await page.context().setOffline(true);
+    await page.getByText(t('common.offline')).filter({ visible: true }).first().waitFor();
+  }
+  await page.waitForTimeout(ANIMATION_MS);
+}
+
+async function listSeriousViolations(page: Page) {
+  const { violations } = await new AxeBuilder({ page })
+    // A phone scrolls by touch and has no document title or viewport tag.
+    .disableRules(['scrollable-region-focusable', 'document-title', 'meta-viewport'])
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 300)}`));
+}
+
+export function defineScenes(feature: string, scenes: Scene[]) {
+  for (const scene of scenes) {
+    test(`${feature}: ${scene.name}`, async ({ openApp, language, sceneCheck }, testInfo) => {
+      const account = typeof scene.account === 'string' ? await signInAs(scene.account) : await scene.account?.();
+      const page = await openApp(typeof scene.path === 'string' ? scene.path : await scene.path(account), account);
+      await enterState(page, scene, i18n.getFixedT(language));
+      if (sceneCheck === 'accessibility') {
+        expect(await listSeriousViolations(page)).toEqual([]);
+      } else {
+        await page.screenshot({ path: `../screenshots/${testInfo.project.name}/${feature}-${scene.name}.png` });
+      }
+    });
+  }
+}

@@ -14,13 +14,15 @@ const (
 	prefixSimilarity = 0.92
 	// minWordSimilarity is the least similarity at which an indexed word is a spelling of a query word.
 	minWordSimilarity = 0.7
+	// minCorrectedSimilarity excludes a replaced letter in a short word, which usually makes another name.
+	minCorrectedSimilarity = 0.838
 	// Two words that are read as one match more by chance, so they need to be closer.
 	minJoinedSimilarity = 0.8
 	// minPartialSimilarity applies to the remaining word of a name that the other query words found.
 	minPartialSimilarity = 0.4
 	optionalWordWeight   = 0.1
 	// A timetable often has the father's and grandfather's names, which the catalog omits.
-	missingMiddleWordWeight = 0.5
+	missingMiddleWordWeight = 0.4
 )
 
 // matchKind tells how a name matches a query. A greater kind is closer.
@@ -28,10 +30,12 @@ type matchKind int
 
 const (
 	similarMatch matchKind = iota
-	prefixMatch
-	wordMatch
 	// completeMatch pairs every word of the name with a whole word of the query, in any spelling.
 	completeMatch
+	// correctedMatch is a completeMatch of several words, of which only one is spelt differently.
+	correctedMatch
+	prefixMatch
+	wordMatch
 	exactMatch
 )
 
@@ -138,7 +142,8 @@ func (segment *segment) getMinSimilarity() float64 {
 
 func (parsed query) summarizePairings(queryPairings []*pairing, coverage float64) match {
 	result := match{kind: wordMatch, minSimilarity: 1, coverage: coverage}
-	totalWeight, hasPrefix := 0.0, false
+	var countsByKind [exactMatch]int
+	totalWeight := 0.0
 	for index, chosen := range queryPairings {
 		if chosen == nil {
 			chosen = &pairing{}
@@ -150,7 +155,7 @@ func (parsed query) summarizePairings(queryPairings []*pairing, coverage float64
 				weight = missingMiddleWordWeight
 			}
 			result.kind, result.minSimilarity = min(result.kind, chosen.kind), min(result.minSimilarity, chosen.similarity)
-			hasPrefix = hasPrefix || chosen.kind == prefixMatch
+			countsByKind[chosen.kind]++
 		} else if parsed.words[index].IsTitle() {
 			continue
 		}
@@ -158,10 +163,15 @@ func (parsed query) summarizePairings(queryPairings []*pairing, coverage float64
 		result.similarity += weight * chosen.similarity
 	}
 	result.similarity /= totalWeight
+	if coverage < 1 || result.minSimilarity == 0 || countsByKind[prefixMatch] > 0 {
+		return result
+	}
 	switch {
-	case coverage == 1 && result.minSimilarity == 1:
+	case countsByKind[similarMatch] == 0:
 		result.kind = exactMatch
-	case coverage == 1 && result.minSimilarity > 0 && !hasPrefix:
+	case countsByKind[similarMatch] == 1 && countsByKind[wordMatch] > 0 && result.minSimilarity >= minCorrectedSimilarity:
+		result.kind = correctedMatch
+	default:
 		result.kind = completeMatch
 	}
 	return result

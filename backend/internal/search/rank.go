@@ -90,7 +90,7 @@ func getGrade(result match) int {
 	switch {
 	case result.kind == exactMatch:
 		return exactGrade
-	case result.minSimilarity >= minSameNameSimilarity:
+	case result.kind >= correctedMatch || result.minSimilarity >= minSameNameSimilarity:
 		return sameNameGrade
 	}
 	return int(result.getScore() * gradeCount)

@@ -1,44 +1,22 @@
 package search_test
 
 import (
+	"net/http"
 	"net/url"
+	"strings"
 	"testing"
+	"unicode"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+	"pgregory.net/rapid"
 
 	"zameel/api"
+	"zameel/internal/database"
 	"zameel/internal/model"
+	"zameel/test/testdb"
 	"zameel/test/testserver"
 )
-
-// searchNames returns the names on the first page. Each filter has the form "name=value".
-func searchNames(client testserver.Client, text string, filters ...string) []string {
-	names := []string{}
-	for _, item := range searchPage(client, text, filters...).Items {
-		names = append(names, item.Name)
-	}
-	return names
-}
-
-func searchIDs(client testserver.Client, text string, filters ...string) []string {
-	ids := []string{}
-	for _, item := range searchPage(client, text, filters...).Items {
-		ids = append(ids, item.ID)
-	}
-	return ids
-}
-
-func searchPage(client testserver.Client, text string, filters ...string) api.SearchResults {
-	path := "/search?q=" + url.QueryEscape(text)
-	for _, filter := range filters {
-		path += "&" + filter
-	}
-	return testserver.Decode[api.SearchResults](client.Get(path))
-}
-
-func withTitle(title string) func(*model.Course) {
-	return func(course *model.Course) { course.Title = title }
-}
 
 // spellingCases pairs a query with the professor who is its first result.
 var spellingCases = []struct{ description, query, expectedName string }{
@@ -87,4 +65,87 @@ func assertSpellingsAreFound(t *testing.T, server *testserver.Server) {
 
 func TestEachSpellingFindsItsProfessorFirst(t *testing.T) {
 	assertSpellingsAreFound(t, testserver.New(t))
+}
+
+func TestSpellingsAreFoundUnderTheCLocale(t *testing.T) {
+	databaseURL := testdb.Create(t, "TEMPLATE template0 ENCODING 'UTF8' LC_COLLATE 'C' LC_CTYPE 'C'")
+	server := testserver.New(t, testserver.WithEnvironment(map[string]string{"DATABASE_URL": databaseURL}))
+	require.NoError(t, database.Migrate(t.Context(), server.DB))
+
+	assertSpellingsAreFound(t, server)
+}
+
+func TestNonsenseFindsNothing(t *testing.T) {
+	server := testserver.New(t)
+	university := server.CreateUniversity()
+	for _, name := range []string{"Lina Haddad", "Zia Aziz", "عز الدين قاسم"} {
+		server.CreateProfessor(university, name)
+	}
+
+	for _, text := range []string{"zzzzzz", "xqzvw jjkkp", "lina xqzvwk", "ضصثقف", "%", "_ \\", "🎓", "'; DROP TABLE users; --", "x:* & !y", "987654"} {
+		assert.Empty(t, searchNames(server.NewGuest(), text), "query %q", text)
+	}
+}
+
+func TestAnyTextGetsAnAnswer(t *testing.T) {
+	server := testserver.New(t)
+	student := server.NewStudent(server.CreateUniversity())
+	words := rapid.OneOf(rapid.StringOfN(rapid.Rune().Filter(unicode.IsGraphic), 0, 12, -1), rapid.SampledFrom([]string{"al", "dr", "of", "د", "abd", "palm", "1"}))
+
+	rapid.Check(t, func(t *rapid.T) {
+		text := strings.Join(rapid.SliceOfN(words, 0, 15).Draw(t, "words"), " ")
+		require.Equal(t, http.StatusOK, student.Get("/search?q="+url.QueryEscape(text)).Status)
+	})
+}
+
+func TestAQueryOverTheLengthLimitIsRefused(t *testing.T) {
+	testserver.New(t).NewGuest().Get("/search?q="+strings.Repeat("a", 201)).RequireError(http.StatusBadRequest, "invalid_input")
+}
+
+func TestACourseIsFoundByItsCodeInAnyForm(t *testing.T) {
+	server := testserver.New(t)
+	university := server.CreateUniversity()
+	longerCode := server.CreateCourse(university, "PHYS 1021")
+	course := server.CreateCourse(university, "PHYS 102")
+	server.CreateCourse(university, "PHYS 103")
+
+	for _, text := range []string{"phys102", "PHYS 102", "phys-١٠٢", "102 phys"} {
+		assert.Equal(t, []string{course.ID, longerCode.ID}, searchIDs(server.NewGuest(), text), "query %q", text)
+	}
+	assert.Equal(t, course.ID, searchIDs(server.NewGuest(), "ph ys 10 2")[0])
+}
+
+func TestACourseIsFoundByItsTitle(t *testing.T) {
+	server := testserver.New(t)
+	university := server.CreateUniversity()
+	course := server.CreateCourse(university, "CS 210", withTitle("Data Structures and Algorithms"))
+	server.CreateCourse(university, "MATH 244", withTitle("Linear Algebra"))
+
+	for _, text := range []string{"data structures", "algorthms", "struct", "cs210 data"} {
+		assert.Equal(t, []string{course.ID}, searchIDs(server.NewGuest(), text), "query %q", text)
+	}
+}
+
+func TestAUniversityIsFoundByEachOfItsNames(t *testing.T) {
+	server := testserver.New(t)
+	university := server.CreateUniversity(func(university *model.University) {
+		university.Name, university.NameAr, university.City = "Cedar Hills University of Technology", "جامعة تلال الأرز", "Port Coral"
+		university.Aliases = model.StringArray{"CHTech", "Northern Polytechnic"}
+	})
+	server.CreateUniversity()
+
+	for _, text := range []string{"cedar hills", "جامعه تلال الارز", "northern polytechnic", "chtech", "CHUT", "cedar port coral", "ceder hils univ"} {
+		assert.Equal(t, []string{university.ID}, searchIDs(server.NewGuest(), text), "query %q", text)
+	}
+}
+
+func TestAResultHasTheFieldsOfItsRow(t *testing.T) {
+	server := testserver.New(t)
+	university := server.CreateUniversity()
+	professor := server.CreateProfessor(university, "Lina Haddad", func(professor *model.Professor) { professor.NameAr = "لينا حداد" })
+
+	assert.Equal(t, []api.EntrySummary{{
+		ID: professor.ID, Type: api.EntryTypeProfessor, Name: "Lina Haddad", NameAr: "لينا حداد", Department: "Mathematics",
+		University: new(university.ToSummary()), CountryCode: "SA", Status: api.EntryStatusApproved,
+	}}, searchPage(server.NewGuest(), "حداد").Items)
 }

@@ -11,9 +11,9 @@ const maxKeyCount = 8
 // romanizations interchange share a class. An empty reading is silent.
 var consonantClasses = map[rune][]string{
 	'b': {"b"}, 'p': {"b"}, 'f': {"f"}, 'v': {"f", ""}, 'l': {"l"}, 'm': {"m"}, 'n': {"n"}, 'r': {"r"},
-	't': {"t"}, 'd': {"d"}, 's': {"s"}, 'z': {"s"}, 'C': {"s"}, 'c': {"s", "k"},
+	't': {"t"}, 'd': {"d"}, 's': {"s"}, 'z': {"s"}, 'C': {"s"}, 'c': {"s", "k", "j"},
 	'T': {"t", "s"}, 'D': {"d", "s"}, 'Z': {"s", "d"},
-	'k': {"k"}, 'q': {"k"}, 'X': {"k"}, 'g': {"j", "k"}, 'G': {"j"}, 'j': {"j"},
+	'k': {"k"}, 'q': {"k"}, 'X': {"k"}, 'g': {"j", "k"}, 'G': {"j", "k"}, 'j': {"j"},
 	'h': {"h"}, 'H': {"", "h"}, '+': {"", "h"},
 }
 

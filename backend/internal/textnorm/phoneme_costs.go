@@ -10,10 +10,10 @@ import (
 // substitutionCosts is indexed by two phonemes.
 var substitutionCosts = buildSubstitutionCosts([]substitutionGroup{
 	{0.45, "aeiouAIUY' jq jk fw bf td hX"},
-	{0.3, "sz gk kX jG qG Cj Dt Zs cX ck cs Cs yj vb"},
-	{0.15, "Ts Dz Zd Tt kq gq vw"},
-	{0.09, "ae ei eI ye Ye Ya YA Ae Ai Au Ao Dd Zz ZD"},
-	{0.05, "ou oU wo gj gG pb vf cC hH h+ 'a 'e 'i 'o 'u 'A"},
+	{0.3, "sz gk kX jG qG Cj cj Dt Zs cX ck cs Cs yj vb"},
+	{0.15, "Ts Dz Zd Tt TD TZ kq gq vw Ho Hu HU Ht"},
+	{0.09, "ae ei eI ye Ye Ya YA Ae Ai Au Ao AI AU He HA Dd Zz ZD"},
+	{0.05, "ou oU wo gj gG pb vf cC hH h+ Ha 'a 'e 'i 'o 'u 'A"},
 	{0.02, "aA iI uU yi yI Yi YI Yy wu wU"},
 })
 
@@ -60,7 +60,7 @@ func getDeletionCost(phonemes string, index int, isOtherScript bool) float64 {
 		case isLast && phonemes[index] == 'e':
 			return 0.12
 		case isLast || index == 0:
-			return 0.45
+			return 0.4
 		case isOtherScript:
 			// Arabic does not write short vowels.
 			return 0.03

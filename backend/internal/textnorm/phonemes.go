@@ -19,11 +19,12 @@ import (
 var latinPhonemes = strings.NewReplacer(
 	"tch", "C", "sch", "C", "sh", "C+", "ch", "c+", "kh", "X+", "gh", "G+", "th", "T+", "dh", "D+", "zh", "Z+", "ph", "f",
 	"dj", "j", "ck", "k", "cce", "kse", "cci", "ksi", "ce", "se", "ci", "si", "cy", "sy", "c", "k", "x", "ks",
-	"gue", "ge", "gui", "gi", "oua", "wa", "oue", "we", "oui", "wi",
+	"gue", "ge", "gui", "gi",
 	"aa", "A", "ee", "I", "ii", "I", "oo", "U", "ou", "U", "uu", "U",
 )
 
 var arabicPhonemes = strings.NewReplacer(
+	"الله", "lAh", "تش", "C",
 	"ا", "A", "ب", "b", "ت", "t", "ث", "T", "ج", "j", "ح", "h", "خ", "X", "د", "d", "ذ", "D", "ر", "r", "ز", "z",
 	"س", "s", "ش", "C", "ص", "s", "ض", "D", "ط", "t", "ظ", "Z", "ع", "'", "غ", "G", "ف", "f", "ق", "q", "ك", "k",
 	"ل", "l", "م", "m", "ن", "n", "ه", "h", "و", "w", "ي", "y", "ء", "",

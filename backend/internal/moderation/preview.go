@@ -32,7 +32,7 @@ const contentPreviewsQuery = `
 			text, '{}'::text[] AS details, '{}'::text[] AS image_urls, status = 'hidden' AS is_hidden
 		FROM reviews
 		UNION ALL
-		SELECT id, author_id, '', '', text, array_remove(ARRAY[link], NULL), image_urls, status = 'hidden' FROM posts
+		SELECT id, author_id, '', '', text, array_remove(link || poll_options, NULL), image_urls, status = 'hidden' FROM posts
 		UNION ALL
 		SELECT id, author_id, '', '', text, '{}'::text[], '{}'::text[], status = 'hidden' FROM comments
 		UNION ALL

@@ -55,7 +55,11 @@ func (f fixture) createComment() target {
 }
 
 func (f fixture) createListing() target {
-	return f.create(f.author, "listing", "/listings", JSON{"title": "Exam answers", "condition": "new", "price": 50, "currency": "SAR"})
+	return f.create(f.author, "listing", "/listings", buildListingBody("Exam answers"))
+}
+
+func buildListingBody(title string) JSON {
+	return JSON{"title": title, "condition": "new", "price": 50, "currency": "SAR"}
 }
 
 func (f fixture) createReview() target {
@@ -72,7 +76,7 @@ func (f fixture) reviewCourse(client testserver.Client, courseID string, rating 
 // createMessage stores a message from the author to the reader.
 func (f fixture) createMessage() target {
 	chat := f.create(f.reader, "chat", "/chats", JSON{"listingId": f.createListing().ID})
-	return f.create(f.author, "message", "/chats/"+chat.ID+"/messages", JSON{"text": "Send the money first"})
+	return target{"message", f.author.SendMessage(chat.ID, "Send the money first").ID}
 }
 
 // createAssistantTurn stores a reply that the reader received.
@@ -143,7 +147,9 @@ func (f fixture) getAuthorStatus() api.UserStatus {
 
 func (f fixture) listAuthorNotificationKinds() []string {
 	var kinds []string
-	require.NoError(f.t, f.DB.Table("notifications").Where("recipient_id = ?", f.author.User.ID).Pluck("kind", &kinds).Error)
+	for _, notification := range testserver.Decode[api.NotificationPage](f.author.Get("/notifications")).Items {
+		kinds = append(kinds, string(notification.Kind))
+	}
 	return kinds
 }
 

@@ -120,7 +120,7 @@ func TestEditedHiddenListingReturnsToTheQueue(t *testing.T) {
 	listing := f.createListing()
 	f.applyAction("hide", listing)
 
-	f.author.Patch("/listings/"+listing.ID, JSON{"title": "Calculus"}).RequireSuccess()
+	f.author.Put("/listings/"+listing.ID, buildListingBody("Calculus")).RequireSuccess()
 
 	assert.Equal(t, []string{listing.ID}, listIDs(f.moderator, "/moderation/queue"))
 }

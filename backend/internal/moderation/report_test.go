@@ -112,7 +112,7 @@ func TestReportsOfSeveralVersionsCountOneAccountOnce(t *testing.T) {
 	listing := f.createListing()
 
 	for _, title := range []string{"First", "Second", "Third"} {
-		f.author.Patch("/listings/"+listing.ID, JSON{"title": title}).RequireSuccess()
+		f.author.Put("/listings/"+listing.ID, buildListingBody(title)).RequireSuccess()
 		sendReport(f.reader, listing).RequireSuccess()
 	}
 

@@ -1,0 +1,22 @@
+// Writes the app's country names from Node's Unicode CLDR data, because Hermes has no Intl.DisplayNames.
+import { writeFileSync } from 'node:fs';
+
+/** CLDR regions that are not countries of ISO 3166-1. Kosovo (XK) stays, since it has universities. */
+const EXCLUDED_CODES = 'AC CP CQ DG EA EU EZ IC QO TA UN XA XB ZZ'.split(' ');
+const LETTERS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
+
+const codes = LETTERS.flatMap((first) => LETTERS.map((second) => first + second)).filter(
+  // A withdrawn code, such as DD, canonicalizes to its successor.
+  (code) => !EXCLUDED_CODES.includes(code) && new Intl.Locale(`und-${code}`).region === code,
+);
+
+for (const language of ['en', 'ar']) {
+  const longNames = new Intl.DisplayNames(language, { type: 'region', fallback: 'none' });
+  const shortNames = new Intl.DisplayNames(language, { type: 'region', style: 'short' });
+  const entries = codes
+    .filter((code) => longNames.of(code))
+    .map((code) => [code, (['PS', 'HK', 'MO'].includes(code) ? shortNames : longNames).of(code) ?? code] as const)
+    .sort(([, left], [, right]) => left.localeCompare(right, language));
+  const outputPath = new URL(`../frontend/locales/${language}/countries.json`, import.meta.url);
+  writeFileSync(outputPath, `${JSON.stringify(Object.fromEntries(entries), null, 2)}\n`);
+}

@@ -29,9 +29,11 @@ var exportQueries = map[string]string{
 
 	"uploads": `SELECT '/uploads/' || id AS url, item_id, created_at FROM uploads WHERE owner_id = @userID ORDER BY created_at`,
 	"posts": `
-		SELECT id, university_id, type, text, link, image_urls, status, created_at
+		SELECT id, university_id, type, text, link, image_urls, poll_options, poll_closes_at, status, created_at
 		FROM posts WHERE author_id = @userID ORDER BY created_at`,
 	"comments": `SELECT id, post_id, text, status, created_at FROM comments WHERE author_id = @userID ORDER BY created_at`,
+	"likes":    `SELECT post_id FROM likes WHERE user_id = @userID ORDER BY post_id`,
+	"votes":    `SELECT post_id, option_index FROM votes WHERE user_id = @userID ORDER BY post_id`,
 
 	"listings": `
 		SELECT id, university_id, title, author, isbn, course_code, description, condition, price, currency, photo_urls,
@@ -46,6 +48,11 @@ var exportQueries = map[string]string{
 
 	"notifications": `
 		SELECT id, kind, target_type, target_id, is_read, created_at FROM notifications WHERE user_id = @userID ORDER BY created_at`,
+
+	"reports": `
+		SELECT target_type, target_id, reason, note, status, created_at
+		FROM reports JOIN moderation_cases USING (target_id) WHERE reporter_id = @userID ORDER BY created_at`,
+	"moderationDecisions": `SELECT action, target_type, target_id, created_at FROM decisions WHERE owner_id = @userID ORDER BY sequence`,
 
 	"assistantTurns": `SELECT id, role, text, created_at FROM assistant_turns WHERE user_id = @userID ORDER BY sequence`,
 	"assistantUsage": `SELECT date, question_count FROM assistant_usages WHERE user_id = @userID`,

@@ -47,6 +47,8 @@ var unexportedReferences = []string{
 	"blocks.blocked_id", "moderation_cases.owner_id", "notifications.actor_id", "sales.seller_id",
 	// The operator's log of a moderator's work.
 	"decisions.moderator_id",
+	// The index of the exported suggestions.
+	"search_entries.private_to_id",
 	// Bookkeeping for retries.
 	"assistant_reservations.user_id", "gpa_operations.user_id",
 }

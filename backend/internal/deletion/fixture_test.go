@@ -90,7 +90,7 @@ func (account *fullAccount) addReviews() {
 	account.classmateReview = reviewProfessor(account.classmate, classmateMarker, 5)
 	account.student.Put("/reviews/"+account.classmateReview.ID+"/helpful-vote", nil).RequireSuccess()
 	account.classmate.Put("/reviews/"+review.ID+"/helpful-vote", nil).RequireSuccess()
-	account.student.Put("/me/saved-entries/"+account.professor.ID, nil).RequireSuccess()
+	account.student.Put("/me/saved-entries/"+account.professor.ID, JSON{"targetType": "professor"}).RequireSuccess()
 
 	hiddenReview := testserver.Decode[api.Review](account.student.Post("/reviews", JSON{
 		"targetType": "course", "targetId": account.course.ID, "scores": JSON{"rating": 1, "difficulty": 1, "workload": 1},

@@ -1,1 +1,36 @@
-export const assistant = { errors: {} } as const;
+export const assistant = {
+  welcome: 'What are you studying?',
+  disclaimer: 'Answers may be wrong. Check what matters.',
+  starters: {
+    explain: 'Explain eigenvalues with an example',
+    plan: 'Plan two weeks of revision for finals',
+    write: 'Help me e-mail my professor',
+  },
+  placeholder: 'Ask a study question',
+  signIn: 'Sign in to ask',
+  remaining: '{{remainingCount}} left today',
+  thinking: 'Thinking…',
+  copy: 'Copy answer',
+  copied: 'Answer copied',
+  report: 'Report answer',
+  clear: 'Clear history',
+  clearTitle: 'Clear this conversation?',
+  clearMessage: "Every question and answer is deleted for good. Today's count stays the same.",
+  withdrawConsent: 'Stop sending to OpenAI',
+  offline: 'The assistant needs a connection. You can still read earlier answers.',
+  unavailableTitle: 'The assistant is off',
+  consent: {
+    title: 'Before your first question',
+    sent: 'Your question and the last 10 messages go to OpenAI, which writes the answer.',
+    notSent: 'We never add your name, e-mail address or GPA.',
+    retention: 'OpenAI may keep the text for up to 30 days to detect abuse.',
+    agree: 'Agree and continue',
+  },
+  errors: {
+    daily_limit: 'Daily limit reached, resets at midnight',
+    assistant_failed: "The assistant didn't answer. Your question is still here, and it wasn't counted.",
+    assistant_unavailable: "It isn't available on Zameel right now.",
+    question_pending: 'Your answer is still being written. Try again in a few seconds.',
+    consent_required: 'Agree to sending your questions to OpenAI first.',
+  },
+} as const;

@@ -1,7 +1,14 @@
 import type { ReactElement } from 'react';
-import { Header } from '../../../components/ui/Header';
-import { Screen } from '../../../components/ui/Screen';
+import { useTranslation } from 'react-i18next';
+import { LegalDocument } from '../../../components/profile/LegalDocument';
 
 export function PrivacyScreen(): ReactElement {
-  return <Screen header={<Header title="Privacy" />} />;
+  const { t } = useTranslation();
+  return (
+    <LegalDocument
+      title={t('account.privacy')}
+      icon="lock-closed"
+      content={t('profile.privacy', { returnObjects: true })}
+    />
+  );
 }

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
-import { TabHeader } from '../../../components/ui/Header';
-import { Screen } from '../../../components/ui/Screen';
+import { GuestProfile } from '../../../components/profile/GuestProfile';
+import { StudentProfile } from '../../../components/profile/StudentProfile';
+import { useUser } from '../../../stores/session';
 
 export function ProfileScreen(): ReactElement {
-  return <Screen header={<TabHeader title="Profile" />} />;
+  const user = useUser();
+  return user ? <StudentProfile key={user.id} user={user} /> : <GuestProfile />;
 }

@@ -1,0 +1,89 @@
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { memo, type ReactElement, useEffect, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import type { Turn } from '../../hooks/assistant/queries';
+import { useTheme } from '../../theme/ThemeProvider';
+import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
+import { AssistantLabel, TurnRow } from './TurnRow';
+
+type TurnListProps = {
+  /** Newest first. */
+  turns: Turn[];
+  pendingQuestion: Turn | undefined;
+  isLoadingOlder: boolean;
+  onLoadOlder: () => void;
+};
+
+const CONTENT_PADDING = { paddingHorizontal: 20, paddingBottom: 8 };
+const START_AT_BOTTOM = { startRenderingFromBottom: true };
+
+export function ReplySkeleton(): ReactElement {
+  return (
+    <Skeleton className="gap-3 py-2">
+      <SkeletonBlock className="h-3.5 w-11/12 rounded-full" />
+      <SkeletonBlock className="h-3.5 w-full rounded-full" />
+      <SkeletonBlock className="h-3.5 w-3/5 rounded-full" />
+    </Skeleton>
+  );
+}
+
+function WaitingIndicator(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View aria-live="polite" className="gap-2 pb-2">
+      <AssistantLabel label={t('assistant.thinking')} />
+      <ReplySkeleton />
+    </View>
+  );
+}
+
+function renderTurn({ item }: ListRenderItemInfo<Turn>): ReactElement {
+  return <TurnRow turn={item} />;
+}
+
+export const TurnList = memo(function TurnList({
+  turns,
+  pendingQuestion,
+  isLoadingOlder,
+  onLoadOlder,
+}: TurnListProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const listRef = useRef<FlashListRef<Turn>>(null);
+  const isWaiting = pendingQuestion !== undefined && !turns.some(({ id }) => id === pendingQuestion.id);
+  const rows = useMemo(
+    () => [...(isWaiting ? [pendingQuestion] : []), ...turns].reverse(),
+    [turns, pendingQuestion, isWaiting],
+  );
+
+  // A new question, and then its reply, scrolls that question to the top, so that a long reply reads from its start.
+  const lastRowId = rows.at(-1)?.id;
+  const lastQuestionIndex = rows.length - (isWaiting ? 1 : 2);
+  const scrolledRowId = useRef(lastRowId);
+  useEffect(() => {
+    if (scrolledRowId.current === lastRowId) return;
+    scrolledRowId.current = lastRowId;
+    void listRef.current?.scrollToIndex({ index: lastQuestionIndex, animated: true });
+  }, [lastRowId, lastQuestionIndex]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={rows}
+      renderItem={renderTurn}
+      keyExtractor={({ id }) => id}
+      getItemType={({ role }) => role}
+      maintainVisibleContentPosition={START_AT_BOTTOM}
+      onStartReached={onLoadOlder}
+      ListHeaderComponent={
+        isLoadingOlder ? <ActivityIndicator color={colors.link} aria-label={t('common.loading')} /> : null
+      }
+      ListFooterComponent={isWaiting ? <WaitingIndicator /> : null}
+      contentContainerStyle={CONTENT_PADDING}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      showsVerticalScrollIndicator={false}
+    />
+  );
+});

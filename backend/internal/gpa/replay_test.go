@@ -13,8 +13,9 @@ func TestReplayedBatchAddsNothing(t *testing.T) {
 	_, student := newStudent(t)
 	term := addTerm("Fall")
 	course := addCourse(term, "Calculus")
+	expected := sendBatch(student, term, course)
 
-	assert.Equal(t, sendBatch(student, term, course), sendBatch(student, term, course))
+	assert.Equal(t, expected, sendBatch(student, term, course))
 }
 
 func TestReplayDoesNotOverwriteALaterEdit(t *testing.T) {

@@ -67,12 +67,11 @@ func (f *fixture) sendMessage(text string) {
 	f.notify(api.NotificationKindMessage, f.actor.User.ID, api.NotificationSubjectTypeMessage, id)
 }
 
-func (f *fixture) addComment(author testserver.Client, text string) string {
+func (f *fixture) addComment(author testserver.Client, text string) {
 	id := f.insertRow("comments", testserver.JSON{
 		"post_id": f.postID, "author_id": author.User.ID, "text": text, "status": "visible", "created_at": f.Clock.Now(),
 	})
 	f.notify(api.NotificationKindComment, author.User.ID, api.NotificationSubjectTypeComment, id)
-	return id
 }
 
 func listNotifications(client testserver.Client) []api.Notification {

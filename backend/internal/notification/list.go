@@ -30,12 +30,15 @@ const detailColumns = `
 		''), 140) AS excerpt`
 
 // visibleCondition leaves out another user's action once that user is blocked or its subject is hidden.
+// As a chain of ANDs its selectivity is underestimated, and PostgreSQL sorts all of the user's rows.
 const visibleCondition = `
-	notifications.actor_id IS NULL OR (
-		(SELECT true FROM blocks WHERE blocker_id = notifications.user_id AND blocked_id = notifications.actor_id) IS NULL
-		AND (SELECT status FROM messages WHERE id = notifications.message_id) IS DISTINCT FROM 'hidden'
-		AND (SELECT status FROM comments WHERE id = notifications.comment_id) IS DISTINCT FROM 'hidden'
-		AND (SELECT is_hidden FROM listings WHERE id = notifications.listing_id) IS NOT TRUE)`
+	CASE
+		WHEN actor_id IS NULL THEN true
+		WHEN (SELECT true FROM blocks WHERE blocker_id = notifications.user_id AND blocked_id = notifications.actor_id) THEN false
+		WHEN message_id IS NOT NULL THEN (SELECT status = 'visible' FROM messages WHERE id = notifications.message_id)
+		WHEN comment_id IS NOT NULL THEN (SELECT status = 'visible' FROM comments WHERE id = notifications.comment_id)
+		ELSE (SELECT NOT is_hidden FROM listings WHERE id = notifications.listing_id)
+	END`
 
 type notificationRow struct {
 	ID          string
@@ -112,5 +115,5 @@ func (service *Service) MarkRead(ctx context.Context, viewer *model.User, filter
 }
 
 func (service *Service) queryVisible(ctx context.Context, viewer *model.User) *gorm.DB {
-	return service.DB.WithContext(ctx).Table("notifications").Where("user_id = ?", viewer.ID).Where("(" + visibleCondition + ")")
+	return service.DB.WithContext(ctx).Table("notifications").Where("user_id = ?", viewer.ID).Where(visibleCondition)
 }

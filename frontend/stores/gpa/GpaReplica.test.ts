@@ -1,9 +1,8 @@
 import fc from 'fast-check';
-
-import { createFakeServer } from '@/tests/gpa/fakeServer';
-import { buildCourse, buildRecord, buildTerm, createId } from '@/tests/gpa/records';
-import { startDevice, type TestDevice } from '@/tests/gpa/TestDevice';
-import { assertConvergence, stepsArbitrary } from '@/tests/gpa/twoDeviceSimulation';
+import { createFakeServer } from '../../tests/gpa/fakeServer';
+import { buildCourse, buildRecord, buildTerm, createId } from '../../tests/gpa/records';
+import { startDevice, type TestDevice } from '../../tests/gpa/TestDevice';
+import { assertConvergence, stepsArbitrary } from '../../tests/gpa/twoDeviceSimulation';
 
 function addTerm(device: TestDevice, termName: string) {
   return device.replica.applyEdits([{ type: 'add_term', termId: createId(), termName }]);
@@ -65,15 +64,22 @@ test('a rejected edit is kept with the names of its term and course', async () =
   const device = await startDevice(server);
   await device.sync();
   await server.sendEdits([{ id: createId(), type: 'delete_term', termId: term.id }]);
-  await device.replica.applyEdits([{ type: 'update_course', termId: term.id, courseId: course.id, course: { grade: 'A' } }]);
+  await device.replica.applyEdits([
+    { type: 'update_course', termId: term.id, courseId: course.id, course: { grade: 'A' } },
+  ]);
   await device.sync();
 
-  expect(device.replica.getState().rejections).toMatchObject([{ code: 'term_deleted', termName: term.name, courseName: 'Calculus' }]);
+  expect(device.replica.getState().rejections).toMatchObject([
+    { code: 'term_deleted', termName: term.name, courseName: 'Calculus' },
+  ]);
 });
 
 test('a response that arrives after close writes nothing', async () => {
   const server = createFakeServer(buildRecord([buildTerm([])]));
-  const device: TestDevice = await startDevice({ ...server, fetchRecord: () => device.replica.close().then(server.fetchRecord) });
+  const device: TestDevice = await startDevice({
+    ...server,
+    fetchRecord: () => device.replica.close().then(server.fetchRecord),
+  });
   await device.sync();
 
   expect(device.storedText).toBeNull();

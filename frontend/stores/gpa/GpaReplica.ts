@@ -1,9 +1,7 @@
 import { observable } from '@legendapp/state';
-
-import { limits } from '@/services/api/limits.gen';
-import { applyEdits, removeDeleted } from '@/utils/gpa/record';
-import type { GpaBatchResult, GpaEdit, GpaRecord, QueuedEdit } from '@/utils/gpa/types';
-
+import { limits } from '../../services/api/limits.gen';
+import { applyEdits, removeDeleted } from '../../utils/gpa/record';
+import type { GpaBatchResult, GpaEdit, GpaRecord, QueuedEdit } from '../../utils/gpa/types';
 import { INITIAL_STORED_STATE, parseState, serializeState, type RejectedEdit, type StoredState } from './storedState';
 
 const BATCH_SIZE = limits.GpaBatch.operations.maxItems;

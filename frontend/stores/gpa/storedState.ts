@@ -1,5 +1,5 @@
-import { EMPTY_RECORD } from '@/utils/gpa/record';
-import type { GpaRecord, GpaRejectionCode, QueuedEdit } from '@/utils/gpa/types';
+import { EMPTY_RECORD } from '../../utils/gpa/record';
+import type { GpaRecord, GpaRejectionCode, QueuedEdit } from '../../utils/gpa/types';
 
 const FORMAT_VERSION = 1;
 

@@ -1,5 +1,4 @@
-import { GpaReplica, type GpaServer } from '@/stores/gpa/GpaReplica';
-
+import { GpaReplica, type GpaServer } from '../../stores/gpa/GpaReplica';
 import { createId } from './records';
 
 export type Fault = 'none' | 'request_lost' | 'response_lost' | 'killed_before_write';

@@ -1,12 +1,15 @@
-import type { GpaServer } from '@/stores/gpa/GpaReplica';
-import { applyEdits, EMPTY_RECORD, removeDeleted } from '@/utils/gpa/record';
-import type { GpaRecord, GpaRejectionCode, QueuedEdit } from '@/utils/gpa/types';
+import type { GpaServer } from '../../stores/gpa/GpaReplica';
+import { applyEdits, EMPTY_RECORD, removeDeleted } from '../../utils/gpa/record';
+import type { GpaRecord, GpaRejectionCode, QueuedEdit } from '../../utils/gpa/types';
 
 function findRejectionCode(record: GpaRecord, edit: QueuedEdit): GpaRejectionCode | null {
-  if (!('termId' in edit) || ['add_term', 'delete_term', 'restore_term', 'delete_course'].includes(edit.type)) return null;
+  if (!('termId' in edit) || ['add_term', 'delete_term', 'restore_term', 'delete_course'].includes(edit.type))
+    return null;
   const term = removeDeleted(record).terms.find(({ id }) => id === edit.termId);
   if (!term) return 'term_deleted';
-  return edit.type === 'update_course' && !term.courses.some(({ id }) => id === edit.courseId) ? 'course_deleted' : null;
+  return edit.type === 'update_course' && !term.courses.some(({ id }) => id === edit.courseId)
+    ? 'course_deleted'
+    : null;
 }
 
 /** An in-memory `/gpa/terms`. The browser tests run the same simulation against the real server. */

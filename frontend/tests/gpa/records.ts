@@ -1,4 +1,4 @@
-import type { GpaCourse, GpaGrade, GpaRecord, GpaTerm } from '@/utils/gpa/types';
+import type { GpaCourse, GpaGrade, GpaRecord, GpaTerm } from '../../utils/gpa/types';
 
 let idCount = 0;
 

@@ -1,15 +1,23 @@
 import assert from 'node:assert/strict';
-
 import fc from 'fast-check';
-
-import type { GpaServer } from '@/stores/gpa/GpaReplica';
-import { removeDeleted } from '@/utils/gpa/record';
-import type { GpaEdit, GpaRecord, QueuedEdit } from '@/utils/gpa/types';
-
+import type { GpaServer } from '../../stores/gpa/GpaReplica';
+import { removeDeleted } from '../../utils/gpa/record';
+import type { GpaEdit, GpaRecord, QueuedEdit } from '../../utils/gpa/types';
 import { createId } from './records';
 import { startDevice } from './TestDevice';
 
-const EDIT_KINDS = ['add_term', 'add_course', 'add_course', 'rename', 'name', 'credits', 'move', 'delete_term', 'delete_course', 'undo'] as const;
+const EDIT_KINDS = [
+  'add_term',
+  'add_course',
+  'add_course',
+  'rename',
+  'name',
+  'credits',
+  'move',
+  'delete_term',
+  'delete_course',
+  'undo',
+] as const;
 const FAULTS = ['none', 'request_lost', 'response_lost', 'killed_before_write'] as const;
 
 const stepArbitrary = fc.record({
@@ -36,8 +44,10 @@ function createEdit({ editKind, choice }: Step, record: GpaRecord, lastEdit: Gpa
   if (editKind === 'rename') return { type: 'rename_term', termId, termName: `Renamed ${choice}` };
   if (editKind === 'delete_term') return { type: 'delete_term', termId };
   if (editKind === 'move' && beforeTermId !== termId) return { type: 'move_term', termId, beforeTermId };
-  if (courseId && editKind === 'name') return { type: 'update_course', termId, courseId, course: { name: `Name ${choice}` } };
-  if (courseId && editKind === 'credits') return { type: 'update_course', termId, courseId, course: { credits: (choice + 1) / 2 } };
+  if (courseId && editKind === 'name')
+    return { type: 'update_course', termId, courseId, course: { name: `Name ${choice}` } };
+  if (courseId && editKind === 'credits')
+    return { type: 'update_course', termId, courseId, course: { credits: (choice + 1) / 2 } };
   if (courseId && editKind === 'delete_course') return { type: 'delete_course', termId, courseId };
   return { type: 'add_course', termId, courseId: createId(), course: { name: 'New', credits: 3, grade: 'B' } };
 }

@@ -1,11 +1,13 @@
 import fc from 'fast-check';
-
 import { calculateGpa, sumCredits } from './calculateGpa';
 
-const scaledGradesArbitrary = fc.array(fc.record({ points: fc.nat(5000), credits: fc.integer({ min: 50, max: 1000 }) }), {
-  minLength: 1,
-  maxLength: 60,
-});
+const scaledGradesArbitrary = fc.array(
+  fc.record({ points: fc.nat(5000), credits: fc.integer({ min: 50, max: 1000 }) }),
+  {
+    minLength: 1,
+    maxLength: 60,
+  },
+);
 
 function unscaleGrades(grades: { points: number; credits: number }[]) {
   return grades.map(({ points, credits }) => ({ points: points / 1000, credits: credits / 100 }));

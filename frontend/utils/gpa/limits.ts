@@ -1,5 +1,4 @@
-import { limits } from '@/services/api/limits.gen';
-
+import { limits } from '../../services/api/limits.gen';
 import { removeDeleted } from './record';
 import type { GpaRecord } from './types';
 

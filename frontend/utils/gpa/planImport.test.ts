@@ -1,5 +1,4 @@
-import { buildCourse, buildRecord, buildTerm } from '@/tests/gpa/records';
-
+import { buildCourse, buildRecord, buildTerm } from '../../tests/gpa/records';
 import { planImport } from './planImport';
 import { applyEdits, EMPTY_RECORD } from './record';
 import { summarizeRecord } from './summarizeRecord';
@@ -23,8 +22,12 @@ test('an empty account takes the whole record', () => {
 });
 
 test('terms of one name merge without repeating a course', () => {
-  const account = buildRecord([buildTerm([buildNamedCourse('Calculus'), buildNamedCourse('Art')], { name: 'Fall 2026' })]);
-  const guest = buildRecord([buildTerm([buildNamedCourse('calculus'), buildNamedCourse('Physics')], { name: 'fall2026' })]);
+  const account = buildRecord([
+    buildTerm([buildNamedCourse('Calculus'), buildNamedCourse('Art')], { name: 'Fall 2026' }),
+  ]);
+  const guest = buildRecord([
+    buildTerm([buildNamedCourse('calculus'), buildNamedCourse('Physics')], { name: 'fall2026' }),
+  ]);
 
   expect(listCourseNames(importRecord(guest, account))).toEqual([['Calculus', 'Art', 'Physics']]);
 });
@@ -39,7 +42,10 @@ test('two identical guest courses stay two', () => {
 test("a retake links to the account's copy of the earlier attempt", () => {
   const failed = buildCourse('F', 3);
   const retakeTerm = buildTerm([buildCourse('A', 3, { replacesId: failed.id })], { name: 'Spring 2027' });
-  const merged = importRecord(buildRecord([buildTerm([failed]), retakeTerm]), buildRecord([buildTerm([buildCourse('F', 3)])]));
+  const merged = importRecord(
+    buildRecord([buildTerm([failed]), retakeTerm]),
+    buildRecord([buildTerm([buildCourse('F', 3)])]),
+  );
 
   expect(summarizeRecord(merged).cumulative.gpa).toBe(4);
 });

@@ -6,7 +6,9 @@ function foldName(name: string): string {
 }
 
 function isSameCourse(first: GpaCourse, second: GpaCourse): boolean {
-  return foldName(first.name) === foldName(second.name) && first.credits === second.credits && first.grade === second.grade;
+  return (
+    foldName(first.name) === foldName(second.name) && first.credits === second.credits && first.grade === second.grade
+  );
 }
 
 /** Removes and returns the first match, so that one account item stands for one guest item at most. */

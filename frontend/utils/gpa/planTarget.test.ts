@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-
 import { calculateGpa } from './calculateGpa';
 import { planTarget } from './planTarget';
 

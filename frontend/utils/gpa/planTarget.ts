@@ -3,9 +3,7 @@ import { getMaxPoints, getMinPoints } from './scales';
 import type { GpaFigure, GpaScale } from './types';
 
 export type TargetPlan =
-  | { status: 'secured' }
-  | { status: 'reachable'; requiredAverage: number }
-  | { status: 'unreachable'; bestGpa: number };
+  { status: 'secured' } | { status: 'reachable'; requiredAverage: number } | { status: 'unreachable'; bestGpa: number };
 
 /** Reachability is judged on the rounded GPA, which is the one that a transcript shows. */
 export function planTarget(

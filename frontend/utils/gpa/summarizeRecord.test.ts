@@ -1,5 +1,4 @@
-import { buildCourse, buildRecord, buildTerm } from '@/tests/gpa/records';
-
+import { buildCourse, buildRecord, buildTerm } from '../../tests/gpa/records';
 import { UNGRADED_MARKS } from './scales';
 import { summarizeRecord } from './summarizeRecord';
 import type { GpaCourse, GpaRecord } from './types';
@@ -34,7 +33,11 @@ test.each(UNGRADED_MARKS)('%s is not counted', (mark) => {
 });
 
 test('excluded and deleted courses are not counted', () => {
-  const courses = [buildCourse('A', 3), buildCourse('B', 4, { included: false }), buildCourse('F', 4, { deletedRevision: 1 })];
+  const courses = [
+    buildCourse('A', 3),
+    buildCourse('B', 4, { included: false }),
+    buildCourse('F', 4, { deletedRevision: 1 }),
+  ];
   expect(summarizeTerms([courses]).cumulative.gpa).toBe(4);
 });
 

@@ -59,7 +59,9 @@ export function summarizeRecord(record: GpaRecord): GpaSummary {
   }));
   const cumulative = calculateCumulative(liveTerms, record);
   const latestTerm = terms.filter(({ result }) => result.credits > 0).at(-1);
-  const previousGpa = latestTerm ? calculateCumulative(liveTerms.slice(0, terms.indexOf(latestTerm)), record).gpa : null;
+  const previousGpa = latestTerm
+    ? calculateCumulative(liveTerms.slice(0, terms.indexOf(latestTerm)), record).gpa
+    : null;
   return {
     terms,
     cumulative,

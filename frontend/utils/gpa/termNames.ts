@@ -19,7 +19,9 @@ export function abbreviateTermNames(names: string[]): string[] {
   const matches = names.map((name) => SEASON_AND_YEAR.exec(name));
   if (matches.every((match) => match !== null)) {
     for (const letterCount of [1, 2]) {
-      const labels = matches.map(([, season = '', year = '']) => [...season].slice(0, letterCount).join('') + year.slice(2));
+      const labels = matches.map(
+        ([, season = '', year = '']) => [...season].slice(0, letterCount).join('') + year.slice(2),
+      );
       if (new Set(labels).size === labels.length) return labels;
     }
   }

@@ -1,6 +1,4 @@
-import type { components } from '@/services/api/schema.gen';
-
-type Schemas = components['schemas'];
+import type { Schemas } from '../../services/api/types';
 
 export type GpaScale = Schemas['GpaScale'];
 export type GpaGrade = Schemas['GpaGrade'];

@@ -19,7 +19,7 @@ CREATE TABLE posts (
     created_at        timestamptz NOT NULL,
     CHECK ((type = 'poll') = (poll_closes_at IS NOT NULL))
 );
-CREATE INDEX posts_newest ON posts (created_at DESC, id DESC);
+CREATE INDEX posts_newest ON posts (created_at DESC, id DESC) WHERE status = 'visible';
 CREATE INDEX posts_university ON posts (university_id, created_at DESC, id DESC);
 CREATE INDEX posts_author ON posts (author_id, created_at DESC, id DESC);
 CREATE INDEX posts_unannounced_poll ON posts (poll_closes_at) WHERE poll_closes_at IS NOT NULL AND NOT is_poll_announced;

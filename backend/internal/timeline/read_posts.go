@@ -2,6 +2,7 @@ package timeline
 
 import (
 	"context"
+	"fmt"
 
 	"gorm.io/gorm"
 
@@ -11,13 +12,18 @@ import (
 	"zameel/internal/pagetoken"
 )
 
+// newestPageOrder has a literal LIMIT. With GORM's bound one, PostgreSQL plans each request again,
+// which takes longer than running the query.
+var newestPageOrder = fmt.Sprintf("posts.created_at DESC, posts.id DESC LIMIT %d", pagetoken.PageSize+1)
+
 // ListPosts returns one page of the timeline of a university, or of all universities.
 func (service *Service) ListPosts(ctx context.Context, viewer *model.User, params api.ListPostsParams) (api.PostPage, error) {
-	query := excludeBlockedAuthors(service.selectPosts(ctx, viewer), viewer).Where("posts.status = 'visible'")
-	if params.UniversityID != nil {
-		query = query.Where("posts.university_id = ?", *params.UniversityID)
+	query := excludeBlockedAuthors(service.selectPosts(ctx, viewer), viewer)
+	if params.UniversityID == nil {
+		return service.readPostPage(query.Where("posts.status = 'visible'"), params.Page)
 	}
-	return service.readPostPage(query, params.Page)
+	// <> 'hidden' rules out the partial index posts_newest, which a generic plan would scan in full for a university with few posts.
+	return service.readPostPage(query.Where("posts.status <> 'hidden' AND posts.university_id = ?", *params.UniversityID), params.Page)
 }
 
 // ListOwnPosts returns one page of the viewer's posts, hidden ones included.
@@ -55,7 +61,7 @@ func (service *Service) readPostPage(query *gorm.DB, pageToken *string) (api.Pos
 	if cursor != nil {
 		query = query.Where("(posts.created_at, posts.id) < (?, ?)", cursor.CreatedAt, cursor.ID)
 	}
-	posts, err := scanPosts(query.Order("posts.created_at DESC, posts.id DESC").Limit(pagetoken.PageSize+1), service.Now())
+	posts, err := scanPosts(query.Order(newestPageOrder), service.Now())
 	if err != nil {
 		return api.PostPage{}, err
 	}

@@ -1,1 +1,21 @@
-export const uploads = { errors: {} };
+export const uploads = {
+  photo: 'صورة',
+  photos: 'الصور',
+  photoOf: 'الصورة {{position}} من {{total}}',
+  addPhotos: 'أضف صورًا',
+  removePhoto: 'إزالة الصورة {{position}}',
+  retryPhoto: 'إعادة رفع الصورة {{position}}',
+  uploadingPhoto: 'جارٍ رفع الصورة {{position}}',
+  uploading: 'جارٍ الرفع. يمكنك متابعة الكتابة.',
+  failed: '{{reason}} أعد رفع الصورة أو أزلها للمتابعة.',
+  accessDenied: 'لا يستطيع زميل فتح صورك. يمكنك المتابعة من دونها، أو السماح بالوصول من الإعدادات.',
+  openSettings: 'افتح الإعدادات',
+  errors: {
+    unsupported_image: 'تعذّرت قراءة هذا الملف كصورة.',
+    image_too_large: 'هذه الصورة كبيرة جدًا.',
+    storage_full: 'لا تتوفر مساحة للصور في زميل حاليًا. مسودتك محفوظة.',
+    too_many_uploads: 'أضفت صورًا كثيرة من دون نشرها. حاول بعد بضعة أيام.',
+    invalid_upload: 'انتهت صلاحية صورة في هذه المسودة. أزلها ثم أضفها من جديد.',
+    busy: 'زميل مشغول حاليًا.',
+  },
+};

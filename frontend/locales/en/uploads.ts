@@ -1,1 +1,21 @@
-export const uploads = { errors: {} } as const;
+export const uploads = {
+  photo: 'Photo',
+  photos: 'Photos',
+  photoOf: 'Photo {{position}} of {{total}}',
+  addPhotos: 'Add photos',
+  removePhoto: 'Remove photo {{position}}',
+  retryPhoto: 'Upload photo {{position}} again',
+  uploadingPhoto: 'Uploading photo {{position}}',
+  uploading: 'Uploading. You can keep writing.',
+  failed: '{{reason}} Retry or remove the photo to continue.',
+  accessDenied: "Zameel can't open your photos. You can carry on without them, or allow access in Settings.",
+  openSettings: 'Open Settings',
+  errors: {
+    unsupported_image: "That file couldn't be read as a photo.",
+    image_too_large: 'That photo is too large.',
+    storage_full: 'Zameel has no room for photos right now. Your draft is safe.',
+    too_many_uploads: "You've added many photos without publishing them. Try again in a few days.",
+    invalid_upload: 'A photo in this draft has expired. Remove it and add it again.',
+    busy: 'Zameel is busy right now.',
+  },
+} as const;

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAge } from '../../hooks/timeline/useAge';
+import { getLocalizedName } from '../../locales/format';
+import type { Schemas } from '../../services/api/types';
+import { showPostMenu } from '../../services/timeline/menus';
+import { joinDetails } from '../../utils/text';
+import { Avatar } from '../ui/Avatar';
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
+
+type PostHeaderProps = { post: Schemas['Post']; showsUniversity: boolean; onDeleted?: () => void };
+
+export function PostHeader({ post, showsUniversity, onDeleted }: PostHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const age = useAge(post.createdAt);
+  const context =
+    showsUniversity && post.university ? getLocalizedName(post.university) : t(`timeline.types.${post.type}`);
+  return (
+    <View className="-me-2.5 flex-row items-center gap-3">
+      <Avatar name={post.authorName} />
+      <View className="flex-1">
+        <Text variant="label" numberOfLines={1}>
+          {post.authorName}
+        </Text>
+        <Text variant="caption" tone="muted" numberOfLines={2}>
+          {joinDetails(context, age)}
+        </Text>
+      </View>
+      <IconButton
+        icon="ellipsis-horizontal"
+        variant="plain"
+        tone="muted"
+        label={t('timeline.postOptions', { name: post.authorName })}
+        onPress={() => showPostMenu(post, onDeleted)}
+      />
+    </View>
+  );
+}

@@ -13,7 +13,7 @@ const TOKENS = [
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
-  content: { relative: true, files: ['./app/**/*.tsx', './components/**/*.tsx', './dev/fakes/*.tsx'] },
+  content: { relative: true, files: ['./app/**/*.tsx', './components/**/*.tsx'] },
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {

@@ -10,6 +10,7 @@ import (
 	"github.com/jackc/pgx/v5/stdlib"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 	"gorm.io/gorm/logger"
 
 	"zameel/internal/config"
@@ -39,6 +40,7 @@ func Open(ctx context.Context, settings config.Database, now func() time.Time) (
 		SkipDefaultTransaction: true,
 		DisableAutomaticPing:   true,
 		NowFunc:                now,
+		ClauseBuilders:         map[string]clause.ClauseBuilder{"LIMIT": buildLiteralLimit},
 	})
 }
 

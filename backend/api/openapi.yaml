@@ -243,8 +243,7 @@ paths:
           description: Empty for the largest cities.
           allowEmptyValue: true
           schema:
-            type: string
-            maxLength: 100
+            $ref: "#/components/schemas/SearchText"
         - name: country
           in: query
           allowEmptyValue: true

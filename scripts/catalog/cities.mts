@@ -60,7 +60,10 @@ export function buildCities(): City[] {
   const supplementById = new Map(supplementRows.map((row) => [row.id, row]));
   const listedCities = geoNamesCities
     .filter(({ cityId, featureCode }) => supplementById.has(String(cityId)) || !EXCLUDED_FEATURE_CODES.has(featureCode))
-    .filter((city) => city.population >= MIN_POPULATION || city.featureCode === 'PPLC' || ARAB_COUNTRY_CODES.has(city.country))
+    .filter(
+      (city) =>
+        city.population >= MIN_POPULATION || city.featureCode === 'PPLC' || ARAB_COUNTRY_CODES.has(city.country),
+    )
     .map((city) => fromGeoNames(city, supplementById.get(String(city.cityId))));
   const addedCities = supplementRows.filter((row) => row.country_code !== '').map(fromSupplement);
   return [...listedCities, ...addedCities].sort((first, second) => second.population - first.population);

@@ -2,7 +2,11 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import Papa from 'papaparse';
 
 export function readCsv<Row>(path: string, options: { header: boolean } = { header: true }): Row[] {
-  const { data, errors } = Papa.parse<Row>(readFileSync(path, 'utf8'), { ...options, delimiter: ',', skipEmptyLines: true });
+  const { data, errors } = Papa.parse<Row>(readFileSync(path, 'utf8'), {
+    ...options,
+    delimiter: ',',
+    skipEmptyLines: true,
+  });
   if (errors.length > 0) throw new Error(`${path}: ${JSON.stringify(errors[0])}`);
   return data;
 }

@@ -6,7 +6,7 @@ import type { GeometryCollection, Topology } from 'topojson-specification';
 import type { City } from './cities.mjs';
 
 type Point = [x: number, y: number];
-type Label = [name: string, nameAr: string, lat: number, lng: number];
+type Label = Pick<City, 'name' | 'nameAr' | 'lat' | 'lng'>;
 /** `land` is an SVG path in world units: x grows east from 180° W, and y grows south from 90° N. */
 type Tile = { land: string; labels: Label[] };
 export type TileSet = { tileDegrees: number; unitsPerDegree: number; tiles: Record<string, Tile> };
@@ -35,7 +35,9 @@ function unwrapRing(ring: Point[]): Point[] {
 }
 
 function readLandRings(): Point[][] {
-  const topology: Topology<{ land: GeometryCollection }> = JSON.parse(readFileSync('node_modules/world-atlas/land-50m.json', 'utf8'));
+  const topology: Topology<{ land: GeometryCollection }> = JSON.parse(
+    readFileSync('node_modules/world-atlas/land-50m.json', 'utf8'),
+  );
   return feature(topology, topology.objects.land)
     .features.flatMap(({ geometry }) => (geometry.type === 'MultiPolygon' ? geometry.coordinates.flat() : []))
     .map((ring) => unwrapRing(ring.map(([lng = 0, lat = 0]) => project(lat, lng))))
@@ -64,10 +66,12 @@ export function buildTileSet(cities: City[]): TileSet {
   for (let row = FIRST_ROW; row <= LAST_ROW; row++) {
     for (let column = 0; column < COLUMN_COUNT; column++) {
       const [left, top] = [column * TILE_SIZE, row * TILE_SIZE];
-      const land = rings.map((ring) => formatRing(clipPolygon(ring, [left, top, left + TILE_SIZE, top + TILE_SIZE]))).join('');
+      const land = rings
+        .map((ring) => formatRing(clipPolygon(ring, [left, top, left + TILE_SIZE, top + TILE_SIZE])))
+        .join('');
       const labels = labelledCities
         .filter((city) => isInTile(project(city.lat, city.lng), column, row))
-        .map((city): Label => [city.name, city.nameAr, city.lat, city.lng]);
+        .map(({ name, nameAr, lat, lng }) => ({ name, nameAr, lat, lng }));
       if (land !== '') tiles[`${column}/${row}`] = { land, labels };
     }
   }

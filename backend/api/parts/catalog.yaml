@@ -9,7 +9,7 @@ paths:
           in: query
           description: Empty for the largest cities.
           allowEmptyValue: true
-          schema: { type: string, maxLength: 100 }
+          schema: { $ref: '#/components/schemas/SearchText' }
         - name: country
           in: query
           allowEmptyValue: true

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { Field } from './Field';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+type PickerFieldProps = {
+  label: string;
+  icon: IconName;
+  value: string | undefined;
+  placeholder: string;
+  error?: string;
+  onPress: () => void;
+};
+
+/** A form field that shows a choice and opens a sheet to change it. */
+export function PickerField({ label, icon, value, placeholder, error, onPress }: PickerFieldProps): ReactElement {
+  return (
+    <Field label={label} error={error}>
+      <Touchable
+        aria-label={`${label}, ${value ?? placeholder}`}
+        onPress={() => onPress()}
+        className={`min-h-12 flex-row items-center gap-2.5 rounded-input border bg-surface px-4 py-2 ${error ? 'border-danger' : 'border-surface'}`}
+      >
+        <Icon name={icon} tone={value ? 'link' : 'muted'} />
+        <Text tone={value ? 'foreground' : 'muted'} numberOfLines={2} className="flex-1">
+          {value ?? placeholder}
+        </Text>
+        <Icon name="chevron-down" size={16} tone="muted" />
+      </Touchable>
+    </Field>
+  );
+}

@@ -1,8 +1,9 @@
 import { observable } from '@legendapp/state';
 import { limits } from '../../services/api/limits.gen';
-import { applyEdits, removeDeleted } from '../../utils/gpa/record';
-import type { GpaBatchResult, GpaEdit, GpaRecord, QueuedEdit } from '../../utils/gpa/types';
-import { INITIAL_STORED_STATE, parseState, serializeState, type RejectedEdit, type StoredState } from './storedState';
+import { applyEdits, EMPTY_RECORD, removeDeleted } from '../../utils/gpa/record';
+import type { GpaBatchResult, GpaEdit, GpaRecord, GpaScale, QueuedEdit } from '../../utils/gpa/types';
+import { listRejectedEdits } from './rejections';
+import { createInitialState, parseState, serializeState, type StoredState } from './storedState';
 
 const BATCH_SIZE = limits.GpaBatch.operations.maxItems;
 
@@ -12,10 +13,13 @@ export type GpaServer = {
 };
 
 export type ReplicaDependencies = {
+  /** Performs reads and writes in the order of the calls, as AsyncStorage does. */
   storage: { read: () => Promise<string | null>; write: (text: string) => Promise<void> };
   /** Null for a guest. */
   server: GpaServer | null;
   createId: () => string;
+  /** The scale to show while nothing is stored. */
+  initialScale: GpaScale;
 };
 
 export type ReplicaState = StoredState & {
@@ -26,17 +30,19 @@ export type ReplicaState = StoredState & {
   record: GpaRecord;
 };
 
+export const LOADING_STATE: ReplicaState = {
+  ...createInitialState(EMPTY_RECORD.scale),
+  record: EMPTY_RECORD,
+  loadStatus: 'loading',
+  syncStatus: 'idle',
+  hasWriteFailed: false,
+};
+
 /** One owner's GPA record on this device. An edit leaves the queue only when the server has answered it. */
 export class GpaReplica {
   /** Counts the changes of `state`, which stays outside the observable because Legend State mutates what it holds. */
   private readonly version$ = observable(0);
-  private state: ReplicaState = {
-    ...INITIAL_STORED_STATE,
-    record: INITIAL_STORED_STATE.base,
-    loadStatus: 'loading',
-    syncStatus: 'idle',
-    hasWriteFailed: false,
-  };
+  private state = LOADING_STATE;
   private lastWrite = Promise.resolve();
   private lastSync = Promise.resolve();
   private isSyncPending = false;
@@ -52,7 +58,8 @@ export class GpaReplica {
 
   async load(): Promise<void> {
     try {
-      const stored = parseState(await this.dependencies.storage.read());
+      const text = await this.dependencies.storage.read();
+      const stored = text === null ? createInitialState(this.dependencies.initialScale) : parseState(text);
       // A guest's deletions can be undone only until the app restarts.
       const base = this.dependencies.server ? stored.base : removeDeleted(stored.base);
       this.setState({ ...stored, base, record: applyEdits(base, stored.queue), loadStatus: 'loaded' });
@@ -104,12 +111,10 @@ export class GpaReplica {
     const { base, hasFetched, queue, rejections } = { ...this.state, ...changes };
     this.setState({ ...changes, record: applyEdits(base, queue) });
     const text = serializeState({ base, hasFetched, queue, rejections });
-    this.lastWrite = this.lastWrite
-      .then(() => this.dependencies.storage.write(text))
-      .then(
-        () => this.setState({ hasWriteFailed: false }),
-        () => this.setState({ hasWriteFailed: true }),
-      );
+    this.lastWrite = this.dependencies.storage.write(text).then(
+      () => this.setState({ hasWriteFailed: false }),
+      () => this.setState({ hasWriteFailed: true }),
+    );
     return this.lastWrite;
   }
 
@@ -131,15 +136,4 @@ export class GpaReplica {
     this.state = { ...this.state, ...changes };
     this.version$.set((version) => version + 1);
   }
-}
-
-function listRejectedEdits(batch: QueuedEdit[], result: GpaBatchResult, localRecord: GpaRecord): RejectedEdit[] {
-  return batch.flatMap((edit) => {
-    const rejection = result.rejections.find(({ operationId }) => operationId === edit.id);
-    if (!rejection) return [];
-    const term = localRecord.terms.find(({ id }) => 'termId' in edit && id === edit.termId);
-    const course = term?.courses.find(({ id }) => 'courseId' in edit && id === edit.courseId);
-    const editedName = 'course' in edit ? edit.course.name : undefined;
-    return { edit, code: rejection.code, termName: term?.name ?? '', courseName: editedName ?? course?.name ?? '' };
-  });
 }

@@ -1,3 +1,5 @@
+import { getReplicaState } from './replicas';
+
 export function hasUnsyncedGpaEdits(): boolean {
-  return false;
+  return getReplicaState('current').queue.length > 0;
 }

@@ -32,6 +32,7 @@ export class TestDevice {
     const { server } = this;
     return new GpaReplica({
       createId,
+      initialScale: '4.0',
       storage: {
         read: async () => this.storedText,
         write: async (text) => {

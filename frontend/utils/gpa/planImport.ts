@@ -1,8 +1,9 @@
+import { toAsciiDigits } from '../text';
 import { isRecordEmpty, removeDeleted } from './record';
 import type { GpaCourse, GpaEdit, GpaRecord, GpaSettingsChange } from './types';
 
 function foldName(name: string): string {
-  return name.toLowerCase().replace(/\s+/g, '');
+  return toAsciiDigits(name).toLowerCase().replace(/\s+/g, '');
 }
 
 function isSameCourse(first: GpaCourse, second: GpaCourse): boolean {

@@ -1,3 +1,4 @@
+import { haveSameMaximum } from './scales';
 import type { GpaCourse, GpaEdit, GpaFigure, GpaRecord, GpaSettingsChange, GpaTerm } from './types';
 
 export const EMPTY_RECORD: GpaRecord = { scale: '4.0', terms: [] };
@@ -16,6 +17,11 @@ export function removeDeleted(record: GpaRecord): GpaRecord {
 
 export function isRecordEmpty(record: GpaRecord): boolean {
   return !record.terms.some(isLive) && !record.starting && !record.target;
+}
+
+/** Returns the target, unless it was set on a scale with another maximum. */
+export function getCurrentTarget({ target, scale }: GpaRecord): GpaFigure | undefined {
+  return target && haveSameMaximum(target.scale, scale) ? target : undefined;
 }
 
 function updateItem<Item extends { id: string }>(items: Item[], id: string, update: (item: Item) => Item): Item[] {

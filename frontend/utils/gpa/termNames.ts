@@ -1,3 +1,5 @@
+import { toAsciiDigits } from '../text';
+
 const SEASON_AND_YEAR = /^(\D+?)\s*(\d{4})$/;
 const JULY = 6;
 
@@ -8,7 +10,7 @@ export function suggestTermName(previousName: string | undefined, seasons: Seaso
   if (previousName === undefined) {
     return `${now.getMonth() >= JULY ? seasons.fall : seasons.spring} ${now.getFullYear()}`;
   }
-  const [, season = '', year] = SEASON_AND_YEAR.exec(previousName) ?? [];
+  const [, season = '', year] = SEASON_AND_YEAR.exec(toAsciiDigits(previousName)) ?? [];
   if (season.toLowerCase() === seasons.fall.toLowerCase()) return `${seasons.spring} ${Number(year) + 1}`;
   if (season.toLowerCase() === seasons.spring.toLowerCase()) return `${seasons.fall} ${year}`;
   return null;
@@ -16,7 +18,7 @@ export function suggestTermName(previousName: string | undefined, seasons: Seaso
 
 /** Returns distinct axis labels: "F24" for "Fall 2024", or the term's number when a name has another form. */
 export function abbreviateTermNames(names: string[]): string[] {
-  const matches = names.map((name) => SEASON_AND_YEAR.exec(name));
+  const matches = names.map((name) => SEASON_AND_YEAR.exec(toAsciiDigits(name)));
   if (matches.every((match) => match !== null)) {
     for (const letterCount of [1, 2]) {
       const labels = matches.map(

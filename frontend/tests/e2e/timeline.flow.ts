@@ -1,0 +1,129 @@
+import { randomUUID } from 'node:crypto';
+import type { Page } from '@playwright/test';
+import { callApi, createStudent, signInAs } from './support/accounts';
+import { expect, findText, pressButton, signInWithCode, test } from './support/fixtures';
+import { createPoll, createPost, drawCameraPhoto, pickPhotos } from './support/posts';
+
+const findPost = (page: Page, text: string) => page.getByRole('article').filter({ hasText: text });
+
+/** Returns the text of the post that covers the top of the list, just under the header. */
+function getTopPostText(page: Page) {
+  return page.getByRole('article').evaluateAll((articles) => {
+    const topPost = articles.find((article) => {
+      const { top, bottom } = article.getBoundingClientRect();
+      return top <= 100 && bottom > 100;
+    });
+    return topPost?.textContent;
+  });
+}
+
+test('a changed vote counts once, and a closed poll takes no votes', async ({ openApp }) => {
+  const question = `Where do you revise? ${randomUUID()}`;
+  const page = await openApp('/', await createStudent());
+  await pressButton(page, 'Post');
+  await page.getByRole('radio', { name: 'Poll' }).click();
+  await page.getByRole('textbox', { name: 'Your question' }).fill(question);
+  await pressButton(page, 'Add option');
+  for (const [index, option] of ['Library', 'Lounge', 'Home'].entries()) {
+    await page.getByRole('textbox', { name: `Option ${index + 1}` }).fill(option);
+  }
+  const created = page.waitForResponse((response) => response.status() === 201);
+  await pressButton(page, 'Publish');
+  const { id } = await (await created).json();
+  const poll = findPost(page, question);
+
+  await poll.getByRole('radio', { name: 'Library' }).click();
+  await expect(poll.getByRole('radio', { name: 'Library, 100%' })).toBeChecked();
+  const changed = page.waitForResponse((response) => response.url().endsWith('/vote') && response.status() === 200);
+  await poll.getByRole('radio', { name: 'Home' }).click();
+  await changed;
+  await expect(poll.getByRole('radio', { name: 'Home, 100%' })).toBeChecked();
+  await expect(poll).toContainText('1 vote ·');
+
+  await callApi(null, 'POST', `/dev/polls/${id}/close`);
+  await expect(poll).toContainText('1 vote · final result');
+  await expect(poll.getByRole('radio', { name: 'Library, 0%' })).toBeDisabled();
+});
+
+test("a voter sees another client's vote without refreshing", async ({ openApp }) => {
+  const [first, second] = await Promise.all([createStudent(), createStudent()]);
+  const path = `/posts/${(await createPoll(first)).id}`;
+  const [firstPage, secondPage] = await Promise.all([openApp(path, first), openApp(path, second)]);
+  await firstPage.getByRole('radio', { name: 'Library', exact: true }).click();
+  await expect(firstPage.getByRole('radio', { name: 'Library, 100%' })).toBeVisible();
+
+  await secondPage.getByRole('radio', { name: 'Lounge', exact: true }).click();
+
+  await expect(firstPage.getByRole('radio', { name: 'Lounge, 50%' })).toBeVisible();
+});
+
+test('a camera photo is compressed, posted and opened at full size', async ({ openApp }) => {
+  const text = `Sunset ${randomUUID()}`;
+  const page = await openApp('/compose', await createStudent());
+  await page.getByRole('textbox', { name: 'Your update' }).fill(text);
+  const photo = await drawCameraPhoto(page);
+  expect(photo.buffer.length).toBeGreaterThan(800 * 1024);
+
+  await pickPhotos(page, 'Add photos', [photo]);
+  await page.getByRole('button', { name: 'Photo 1 of 1' }).waitFor();
+  await pressButton(page, 'Publish');
+  await findPost(page, text).getByRole('button', { name: 'Photo 1 of 1' }).click();
+
+  const fullSizeImage = page.getByRole('img', { name: 'Photo 1 of 1' }).locator('img:not([src$="/thumbnail"])');
+  await expect(fullSizeImage).toHaveJSProperty('naturalWidth', 1600);
+});
+
+test('a link opens its post from a cold start, and Back leads to Home', async ({ openApp }) => {
+  const post = await createPost(await createStudent(), { text: `Shared ${randomUUID()}` });
+
+  const page = await openApp(`/posts/${post.id}`);
+
+  await expect(findText(page, post.text)).toBeVisible();
+  await pressButton(page, 'Back');
+  await expect(findText(page, 'Welcome to')).toBeVisible();
+});
+
+test("a comment raises the count on Home's row", async ({ openApp }) => {
+  const student = await createStudent();
+  const post = await createPost(student, { text: `Question ${randomUUID()}` });
+  const page = await openApp('/', student);
+  await pressButton(page, post.text);
+
+  await page.getByRole('textbox', { name: 'Write a comment' }).fill('Room 3B');
+  await pressButton(page, 'Send');
+  await expect(page.getByRole('button', { name: /Options for the comment/ })).toBeVisible();
+  await pressButton(page, 'Back');
+
+  await expect(findPost(page, post.text).getByRole('button', { name: 'Comments, 1' })).toBeVisible();
+});
+
+test("a guest's vote is cast after sign-in", async ({ openApp }) => {
+  const student = await createStudent();
+  const page = await openApp(`/posts/${(await createPoll(student)).id}`);
+
+  await page.getByRole('radio', { name: 'Lounge', exact: true }).click();
+  await signInWithCode(page, student.user.email);
+
+  await expect(page.getByRole('radio', { name: 'Lounge, 100%' })).toBeChecked();
+});
+
+test('unfolding and folding keep the scroll position', async ({ openApp }) => {
+  const page = await openApp('/', await signInAs('layla'));
+  await page.getByRole('article').first().hover();
+  await page.mouse.wheel(0, 2500);
+  await expect(page.getByRole('radio', { name: 'All campuses' })).not.toBeInViewport();
+  const anchorText = await page.getByRole('article').evaluateAll(async (articles) => {
+    const anchor = articles.find((article) => article.getBoundingClientRect().top > 100)!;
+    anchor.scrollIntoView();
+    return anchor.textContent;
+  });
+  await expect.poll(() => getTopPostText(page)).toBe(anchorText);
+
+  await page.setViewportSize({ width: 840, height: 844 });
+  await expect(findText(page, 'Your GPA')).toBeVisible();
+  await expect.poll(() => getTopPostText(page)).toBe(anchorText);
+
+  await page.setViewportSize({ width: 390, height: 844 });
+  await expect(findText(page, 'Your GPA')).toBeHidden();
+  await expect.poll(() => getTopPostText(page)).toBe(anchorText);
+});

@@ -1,6 +1,7 @@
 version: '2'
 run:
   allow-parallel-runners: true
+  build-tags: [load]
 linters:
   default: standard
   enable: [bodyclose, depguard, errorlint, gocritic, misspell, noctx, revive, testifylint, unconvert, unparam]
@@ -35,5 +36,7 @@ linters:
     rules:
       # The summary of each operation in openapi.yaml documents its handler.
       - { path: internal/httpapi/, linters: [revive], text: 'exported method' }
+      # These processes and requests outlive a test's context, which ends before its cleanup runs.
+      - { path: test/load/, linters: [noctx] }
 formatters:
   enable: [gofmt]

@@ -54,7 +54,7 @@ func (server *Server) NewRouter(metrics prometheus.Registerer) (http.Handler, er
 	RegisterHandlersWithOptions(router.Group("", server.guardOperations(operations)), handlers, GinServerOptions{
 		ErrorHandler: func(c *gin.Context, err error, _ int) { writeInvalidRequest(c, err) },
 	})
-	return router, nil
+	return compressJSON(router)
 }
 
 // copyContext keeps the pooled *gin.Context away from database/sql, which reads a context after the handler returns.

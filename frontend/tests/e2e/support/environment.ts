@@ -16,9 +16,10 @@ function isExecutable(filePath: string) {
   }
 }
 
+/** Prefers the headless shell, which opens a page in a fraction of the time. */
 export function findChromium() {
   const directories = (process.env.PATH ?? '').split(path.delimiter);
-  const candidates = ['chromium', 'chromium-browser', 'google-chrome'].flatMap((name) =>
+  const candidates = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'].flatMap((name) =>
     directories.map((directory) => path.join(directory, name)),
   );
   const executablePath = process.env.CHROMIUM_PATH || candidates.find(isExecutable);

@@ -15,6 +15,10 @@ test('marks set the direction of the paragraph and keep the sign with its grade'
   expect(addDirectionMarks(MIXED_REVIEW, true)).toBe(`\u200F${MIXED_REVIEW}\u200E`);
 });
 
+test('a number stays with its own part of a dotted label', () => {
+  expect(addDirectionMarks('قسم Law · 19 تقييمًا', true)).toBe('قسم Law\u200F · 19 تقييمًا');
+});
+
 test('a label in both scripts follows the language of the app', () => {
   expect([isRtlLabel('Rate محمد', false), isRtlLabel('قيّم Lina', true)]).toEqual([false, true]);
 });

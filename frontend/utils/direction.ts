@@ -17,18 +17,23 @@ export function isRtlLabel(text: string, isRtlLayout: boolean): boolean {
   return hasArabic(text) && (isRtlLayout || !/[a-z]/i.test(text));
 }
 
+/** A sign or an initial's period that belongs to a Latin word: `B+`, `C#`, `Mona T.` */
+const LATIN_SUFFIX = /[A-Za-z][+#-]+(?![\p{L}\d+#-])|\b[A-Z]\.(?!\p{L})/gu;
+
 /**
- * Adds the invisible marks that make text display in the given direction. Android takes a
- * paragraph's direction from its first letter, and every platform would show `B+` as `+B`.
+ * Adds the invisible marks that make text display in the given direction. Without them Android takes a
+ * paragraph's direction from its first letter, `B+` shows as `+B`, and a number after ` · ` joins the part before it.
  */
 export function addDirectionMarks(text: string, isRtl: boolean): string {
-  const withSigns = isRtl ? text.replace(/[a-z][+#-]+(?![\p{L}\d+#-])/giu, `$&${LEFT_TO_RIGHT_MARK}`) : text;
-  return withSigns
+  const mark = isRtl ? RIGHT_TO_LEFT_MARK : LEFT_TO_RIGHT_MARK;
+  const isOpposite = (letter?: string): boolean => letter !== undefined && hasArabic(letter) !== isRtl;
+  const markStart = (paragraph: string): string => (isOpposite(paragraph.match(/\p{L}/u)?.[0]) ? mark : '') + paragraph;
+  const markEnd = (part: string): string => part + (isOpposite(part.match(/\p{L}/gu)?.at(-1)) ? mark : '');
+  return (isRtl ? text.replace(LATIN_SUFFIX, `$&${LEFT_TO_RIGHT_MARK}`) : text)
+    .split(' · ')
+    .map((part, index, parts) => (index < parts.length - 1 ? markEnd(part) : part))
+    .join(' · ')
     .split('\n')
-    .map((paragraph) => {
-      const firstLetter = paragraph.match(/\p{L}/u)?.[0];
-      if (!firstLetter || hasArabic(firstLetter) === isRtl) return paragraph;
-      return (isRtl ? RIGHT_TO_LEFT_MARK : LEFT_TO_RIGHT_MARK) + paragraph;
-    })
+    .map(markStart)
     .join('\n');
 }

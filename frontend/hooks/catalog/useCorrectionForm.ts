@@ -34,7 +34,7 @@ export function useCurrentEntry(type: Schemas['EntryType'], id: string): UseQuer
   });
 }
 
-function listChanges(current: EntryValues, values: EntryValues): Schemas['EntryChanges'] {
+export function listChanges(current: EntryValues, values: EntryValues): Schemas['EntryChanges'] {
   const changedFields = (['name', 'nameAr', 'department', 'code'] as const).filter(
     (field) => values[field] !== current[field],
   );

@@ -5,9 +5,9 @@ import { LABEL_WIDTH, layOutMap } from './mapLayout';
 const RIYADH = { lat: 24.688, lng: 46.722, width: 350, height: 200, scale: 24 };
 
 test('a city to the east is labelled right of the center', () => {
-  const doha = layOutMap(tileSet, { ...RIYADH, width: 500 }).labels.find((label) => label.name === 'Doha');
+  const dubai = layOutMap(tileSet, { ...RIYADH, width: 500 }).labels.find((label) => label.name === 'Dubai');
 
-  expect(doha?.offsetX).toBeGreaterThan(0);
+  expect(dubai?.offsetX).toBeGreaterThan(0);
 });
 
 test('the city under the pin has no label', () => {

@@ -6,7 +6,7 @@ import type { GeometryCollection, Topology } from 'topojson-specification';
 import type { City } from './cities.mjs';
 
 type Point = [x: number, y: number];
-type Label = Pick<City, 'name' | 'nameAr' | 'lat' | 'lng'>;
+type Label = Pick<City, 'name' | 'nameAr' | 'lat' | 'lng' | 'population'>;
 /** `land` is an SVG path in world units: x grows east from 180° W, and y grows south from 90° N. */
 type Tile = { land: string; labels: Label[] };
 export type TileSet = { tileDegrees: number; unitsPerDegree: number; tiles: Record<string, Tile> };
@@ -58,7 +58,7 @@ function isInTile([x, y]: Point, column: number, row: number): boolean {
   return Math.floor(x / TILE_SIZE) === column && Math.floor(y / TILE_SIZE) === row;
 }
 
-/** Returns the tiles that have land, keyed by "column/row". Labels keep the order of `cities`. */
+/** Returns the tiles that have land, keyed by "column/row". */
 export function buildTileSet(cities: City[]): TileSet {
   const rings = readLandRings();
   const labelledCities = cities.filter((city) => city.population >= MIN_LABEL_POPULATION || city.nameAr !== '');
@@ -71,7 +71,7 @@ export function buildTileSet(cities: City[]): TileSet {
         .join('');
       const labels = labelledCities
         .filter((city) => isInTile(project(city.lat, city.lng), column, row))
-        .map(({ name, nameAr, lat, lng }) => ({ name, nameAr, lat, lng }));
+        .map(({ name, nameAr, lat, lng, population }) => ({ name, nameAr, lat, lng, population }));
       if (land !== '') tiles[`${column}/${row}`] = { land, labels };
     }
   }

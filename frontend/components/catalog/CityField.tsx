@@ -2,8 +2,8 @@ import { type ReactElement, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { EntryValues } from '../../hooks/catalog/entrySchema';
+import { getCityName } from '../../locales/cities';
 import { getCountryName } from '../../locales/countries';
-import { getLocalizedName } from '../../locales/format';
 import { useUser } from '../../stores/session';
 import { joinDetails } from '../../utils/text';
 import { PickerField } from '../ui/PickerField';
@@ -24,13 +24,13 @@ export function CityField({ control }: { control: Control<EntryValues> }): React
       <PickerField
         label={t('catalog.city.label')}
         icon="location-outline"
-        value={city ? joinDetails(getLocalizedName(city), getCountryName(city.countryCode)) : undefined}
+        value={city ? joinDetails(getCityName(city.name), getCountryName(city.countryCode)) : undefined}
         placeholder={t('catalog.city.choose')}
         error={fieldState.error?.message}
         onPress={() => setIsOpen(true)}
       />
       {city && city.lat !== null && city.lng !== null && (
-        <UniversityMap lat={city.lat} lng={city.lng} label={getLocalizedName(city)} />
+        <UniversityMap lat={city.lat} lng={city.lng} label={getCityName(city.name)} />
       )}
       {isOpen && (
         <CitySheet

@@ -10,7 +10,6 @@ const citySchema = z.object({
   /** Empty for a university's current city, which need not be in the city list. */
   id: z.string(),
   name: z.string(),
-  nameAr: z.string(),
   countryCode: z.string(),
   lat: z.number().nullable(),
   lng: z.number().nullable(),

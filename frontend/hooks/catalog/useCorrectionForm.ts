@@ -13,7 +13,7 @@ async function fetchCurrentEntry(type: Schemas['EntryType'], entryId: string): P
   const path = { id: entryId };
   if (type === 'university') {
     const { id, name, nameAr, city, countryCode, lat, lng } = await api.get('/universities/{id}', { path });
-    return { ...EMPTY_ENTRY, type, id, name, nameAr, city: { id: '', name: city, nameAr: '', countryCode, lat, lng } };
+    return { ...EMPTY_ENTRY, type, id, name, nameAr, city: { id: '', name: city, countryCode, lat, lng } };
   }
   if (type === 'professor') {
     const { id, name, nameAr, department, university } = await api.get('/professors/{id}', { path });

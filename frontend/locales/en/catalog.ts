@@ -33,8 +33,8 @@ export const catalog = {
     noMatches: 'Try its English name, or the nearest large city.',
   },
   duplicatesTitle: 'Is it one of these?',
-  duplicatesHint: 'Tap a match to use it. If none is right, carry on below.',
-  approvalNotice: 'You can use and rate it right away. Other students see it once a moderator approves it.',
+  duplicatesHint: 'Tap a match, or carry on below.',
+  approvalNotice: 'You can rate it right away. Others see it once a moderator approves it.',
   suggested: 'Added. A moderator will check it.',
   alreadyListed: 'That one is already listed.',
   correction: {

@@ -1,5 +1,5 @@
 export type Coordinates = { lat: number; lng: number };
-type TileLabel = Coordinates & { name: string; nameAr: string };
+type TileLabel = Coordinates & { name: string; nameAr: string; population: number };
 
 /** Tiles are keyed by "column/row". `land` is an SVG path whose origin is 180° W, 90° N. */
 export type TileSet = {
@@ -17,28 +17,32 @@ export type PlacedLabel = TileLabel & { offsetX: number; offsetY: number };
 export type MapLayout = { landPath: string; viewBox: string; labels: PlacedLabel[] };
 
 export const LABEL_WIDTH = 84;
-const LABEL_HEIGHT = 34;
+const LABEL_HEIGHT = 28;
 const MAX_LABEL_COUNT = 8;
-/** Half the size of the area that the pin and its caption cover. */
-const PIN_CLEARANCE = { x: 96, y: 52 };
 
 function listIndexes(from: number, to: number): number[] {
   const first = Math.floor(from);
   return Array.from({ length: Math.floor(to) - first + 1 }, (_, offset) => first + offset);
 }
 
-/** Keeps each label that is inside the viewport and clear of the pin and of the labels before it. */
+/** Keeps each label that is inside the viewport and overlaps neither a control nor a larger city's label. */
 function selectLabels(candidates: PlacedLabel[], { width, height }: Viewport): PlacedLabel[] {
+  const [maxOffsetX, maxOffsetY] = [(width - LABEL_WIDTH) / 2, height / 2 - LABEL_HEIGHT];
+  // The pin, its caption, and the zoom icon, which is in either top corner depending on the language.
+  const controls = [
+    { offsetX: 0, offsetY: 0 },
+    { offsetX: 0, offsetY: -LABEL_HEIGHT },
+    { offsetX: -width / 2, offsetY: -maxOffsetY },
+    { offsetX: width / 2, offsetY: -maxOffsetY },
+  ];
   const selected: PlacedLabel[] = [];
-  for (const label of candidates) {
-    const [distanceX, distanceY] = [Math.abs(label.offsetX), Math.abs(label.offsetY)];
-    const isInside = distanceX <= (width - LABEL_WIDTH) / 2 && distanceY <= height / 2 - LABEL_HEIGHT / 2 - 8;
-    const isUnderPin = distanceX < PIN_CLEARANCE.x && distanceY < PIN_CLEARANCE.y;
-    const overlapsLabel = selected.some(
+  for (const label of [...candidates].sort((first, second) => second.population - first.population)) {
+    const isInside = Math.abs(label.offsetX) <= maxOffsetX && Math.abs(label.offsetY) <= maxOffsetY;
+    const overlapsOther = [...controls, ...selected].some(
       (other) =>
         Math.abs(other.offsetX - label.offsetX) < LABEL_WIDTH && Math.abs(other.offsetY - label.offsetY) < LABEL_HEIGHT,
     );
-    if (isInside && !isUnderPin && !overlapsLabel) selected.push(label);
+    if (isInside && !overlapsOther) selected.push(label);
   }
   return selected.slice(0, MAX_LABEL_COUNT);
 }

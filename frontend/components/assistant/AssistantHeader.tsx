@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { clearTurns, useQuota } from '../../hooks/assistant/queries';
 import { i18n } from '../../locales/i18n';
 import { runAsStudent } from '../../services/account/access';
@@ -9,6 +10,9 @@ import { askConfirmation, type MenuAction, showMenu } from '../../stores/overlay
 import { Chip } from '../ui/Chip';
 import { TabHeader } from '../ui/Header';
 import { IconButton } from '../ui/IconButton';
+
+/** Below this width, in dp at the default font size, the full label would truncate the title. */
+const FULL_QUOTA_LABEL_WIDTH = 360;
 
 async function confirmClearHistory(): Promise<void> {
   const isConfirmed = await askConfirmation({
@@ -27,7 +31,9 @@ function withdrawConsent(): void {
 function QuotaChip(): ReactElement | null {
   const { t } = useTranslation();
   const { data: quota } = useQuota();
-  return quota ? <Chip label={t('assistant.remaining', { remainingCount: quota.remainingCount })} /> : null;
+  const { width, fontScale } = useWindowDimensions();
+  const labelKey = width / fontScale < FULL_QUOTA_LABEL_WIDTH ? 'assistant.remainingShort' : 'assistant.remaining';
+  return quota ? <Chip label={t(labelKey, { remainingCount: quota.remainingCount })} /> : null;
 }
 
 type AssistantHeaderProps = { hasHistory: boolean; hasConsent: boolean; hasQuota: boolean };

@@ -17,6 +17,8 @@ type TurnListProps = {
 
 const CONTENT_PADDING = { paddingHorizontal: 20, paddingBottom: 8 };
 const START_AT_BOTTOM = { startRenderingFromBottom: true };
+/** The row of the waiting indicator. FlashList would leave a footer below the visible area. */
+const PENDING_REPLY: Turn = { id: 'pending', role: 'assistant', text: '', createdAt: '' };
 
 export function ReplySkeleton(): ReactElement {
   return (
@@ -39,7 +41,7 @@ function WaitingIndicator(): ReactElement {
 }
 
 function renderTurn({ item }: ListRenderItemInfo<Turn>): ReactElement {
-  return <TurnRow turn={item} />;
+  return item === PENDING_REPLY ? <WaitingIndicator /> : <TurnRow turn={item} />;
 }
 
 export const TurnList = memo(function TurnList({
@@ -53,13 +55,13 @@ export const TurnList = memo(function TurnList({
   const listRef = useRef<FlashListRef<Turn>>(null);
   const isWaiting = pendingQuestion !== undefined && !turns.some(({ id }) => id === pendingQuestion.id);
   const rows = useMemo(
-    () => [...(isWaiting ? [pendingQuestion] : []), ...turns].reverse(),
+    () => [...(isWaiting ? [PENDING_REPLY, pendingQuestion] : []), ...turns].reverse(),
     [turns, pendingQuestion, isWaiting],
   );
 
   // A new question, and then its reply, scrolls that question to the top, so that a long reply reads from its start.
   const lastRowId = rows.at(-1)?.id;
-  const lastQuestionIndex = rows.length - (isWaiting ? 1 : 2);
+  const lastQuestionIndex = rows.length - 2;
   const scrolledRowId = useRef(lastRowId);
   useEffect(() => {
     if (scrolledRowId.current === lastRowId) return;
@@ -79,7 +81,6 @@ export const TurnList = memo(function TurnList({
       ListHeaderComponent={
         isLoadingOlder ? <ActivityIndicator color={colors.link} aria-label={t('common.loading')} /> : null
       }
-      ListFooterComponent={isWaiting ? <WaitingIndicator /> : null}
       contentContainerStyle={CONTENT_PADDING}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

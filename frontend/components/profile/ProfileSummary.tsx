@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { formatCount, getLocalizedName } from '../../locales/format';
 import { runAsStudent } from '../../services/account/access';
 import type { Schemas } from '../../services/api/types';
+import { countCharacters } from '../../utils/text';
 import { Avatar } from '../ui/Avatar';
 import { Card } from '../ui/Card';
 import { FigureRow } from '../ui/FigureRow';
@@ -12,14 +13,17 @@ import { IconButton } from '../ui/IconButton';
 import { StatusLabel } from '../ui/StatusLabel';
 import { Text } from '../ui/Text';
 
+const LONG_NAME_LENGTH = 14;
+
 export function ProfileIdentity({ user }: { user: Schemas['User'] }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isLongName = countCharacters(user.displayName) > LONG_NAME_LENGTH;
   return (
     <View className="flex-row items-center gap-4 pt-3">
       <Avatar name={user.displayName} size={72} />
       <View className="flex-1">
-        <Text variant="figure" role="heading" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+        <Text variant={isLongName ? 'heading' : 'figure'} role="heading" maxFontSizeMultiplier={1.4}>
           {user.displayName || t('account.onboardingTitle')}
         </Text>
         <Text variant="caption" tone="muted">

@@ -23,7 +23,7 @@ export const profile = {
   },
   deletion: {
     title: 'Delete my data',
-    delayTitle: 'You have 14 days to change your mind',
+    delayTitle: '14 days to change your mind',
     delayMessage: "Cancel from your profile, or sign in again. After that, it can't be undone.",
     removedTitle: 'What is deleted',
     removed: {

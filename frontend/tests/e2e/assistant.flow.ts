@@ -62,6 +62,16 @@ test('a new question in a long conversation scrolls into view with its answer', 
   await expect(findText(page, 'What is a determinant?')).toBeInViewport();
 });
 
+test('the waiting indicator is in view while the model answers', async ({ openApp }) => {
+  const page = await openApp('/assistant', await createStudentWithQuestions(4));
+  await findText(page, 'Question 4').waitFor();
+  await page.route('**/assistant', () => undefined);
+
+  await sendQuestion(page, 'What is a determinant?');
+
+  await expect(findText(page, 'Thinking…')).toBeInViewport();
+});
+
 test('scrolling up loads the start of a long conversation', async ({ openApp }) => {
   const page = await openApp('/assistant', await createStudentWithQuestions(12));
   await findText(page, 'Question 12').hover();

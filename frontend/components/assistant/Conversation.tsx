@@ -1,8 +1,7 @@
 import { type ReactElement, useCallback } from 'react';
 import { View } from 'react-native';
-import type { Turn } from '../../hooks/assistant/queries';
+import { type Turn, useTurns } from '../../hooks/assistant/queries';
 import { useQuestionForm } from '../../hooks/assistant/useQuestionForm';
-import type { PagedQuery } from '../../hooks/usePagedQuery';
 import { runAsStudent } from '../../services/account/access';
 import { QueryFallback } from '../ui/QueryFallback';
 import { Screen } from '../ui/Screen';
@@ -22,7 +21,9 @@ function ConversationSkeleton(): ReactElement {
   );
 }
 
-export function Conversation({ header, history }: { header: ReactElement; history: PagedQuery<Turn> }): ReactElement {
+export function Conversation({ header }: { header: ReactElement }): ReactElement {
+  // Read beside the form, so that a reply replaces its pending rows within one render.
+  const history = useTurns();
   const form = useQuestionForm();
   const { data: turns = NO_TURNS, hasNextPage, isFetchingNextPage, fetchNextPage } = history;
   const hasRows = turns.length > 0 || form.pendingQuestion !== undefined;

@@ -46,7 +46,7 @@ function StudentAssistant({ isAvailable, hasConsent }: { isAvailable: boolean; h
     <AssistantHeader hasHistory={Boolean(history.data?.length)} hasConsent={hasConsent} hasQuota={isAvailable} />
   );
   if (!isAvailable) return <Unavailable header={header} />;
-  return hasConsent ? <Conversation header={header} history={history} /> : <Consent header={header} />;
+  return hasConsent ? <Conversation header={header} /> : <Consent header={header} />;
 }
 
 export function AssistantScreen(): ReactElement {

@@ -602,8 +602,7 @@ paths:
             $ref: "#/components/schemas/Id"
         - name: condition
           in: query
-          description: Comma-separated conditions.
-          explode: false
+          description: Repeat the parameter to match several conditions.
           schema:
             type: array
             maxItems: 4

@@ -20,8 +20,7 @@ paths:
           schema: { $ref: '#/components/schemas/Id' }
         - name: condition
           in: query
-          description: Comma-separated conditions.
-          explode: false
+          description: Repeat the parameter to match several conditions.
           schema: { type: array, maxItems: 4, items: { $ref: '#/components/schemas/ListingCondition' } }
         - name: currency
           in: query

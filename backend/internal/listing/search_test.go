@@ -71,7 +71,7 @@ func TestFiltersSelectByUniversityConditionAndPrice(t *testing.T) {
 	for query, expected := range map[string][]string{
 		"q=":                                   {"free", "riyals", "dinars"},
 		"universityId=" + market.university.ID: {"free", "riyals"},
-		"condition=new,good":                   {"riyals", "dinars"},
+		"condition=new&condition=good":         {"riyals", "dinars"},
 		"currency=SAR&minPrice=35.5&maxPrice=35.5": {"riyals"},
 		"currency=SAR&maxPrice=0":                  {"free"},
 	} {

@@ -1,7 +1,65 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChatsButton } from '../../../components/chat/ChatsButton';
+import { NO_FILTERS } from '../../../components/market/FilterSheet';
+import { ListingGrid } from '../../../components/market/ListingGrid';
+import { countFilters, MarketSearchBar } from '../../../components/market/MarketSearchBar';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { FloatingButton } from '../../../components/ui/FloatingButton';
 import { TabHeader } from '../../../components/ui/Header';
 import { Screen } from '../../../components/ui/Screen';
+import { useListings } from '../../../hooks/market/useListings';
+import { useSellAction } from '../../../hooks/market/useSellAction';
+import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import { getLocalizedName } from '../../../locales/format';
+import { useUser } from '../../../stores/session';
 
 export function MarketScreen(): ReactElement {
-  return <Screen header={<TabHeader title="Market" />} />;
+  const { t } = useTranslation();
+  const sellAction = useSellAction();
+  const [text, setText] = useState('');
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const university = useUser()?.university ?? filters.university;
+  const search = {
+    universityId: university?.id,
+    q: useDebouncedValue(text.trim()) || undefined,
+    condition: filters.conditions.length > 0 ? filters.conditions : undefined,
+    ...filters.priceRange,
+  };
+  const listings = useListings(search);
+
+  function clearSearch(): void {
+    setText('');
+    setFilters(NO_FILTERS);
+  }
+
+  const empty =
+    search.q || countFilters(filters) > 0 ? (
+      <EmptyState
+        icon="search"
+        title={t('market.noMatches')}
+        message={t('market.noMatchesHint')}
+        action={{ label: t('market.clearSearch'), onPress: clearSearch }}
+      />
+    ) : (
+      <EmptyState
+        icon="book"
+        title={t('market.empty')}
+        message={t('market.emptyHint')}
+        action={{ label: t('market.sellBook'), ...sellAction }}
+      />
+    );
+  const overline = university ? getLocalizedName(university) : t('market.allCampuses');
+
+  return (
+    <Screen
+      isWide
+      header={<TabHeader title={t('market.title')} overline={overline} actions={<ChatsButton />} />}
+      savedAt={listings.dataUpdatedAt}
+    >
+      <MarketSearchBar text={text} onChangeText={setText} filters={filters} onChangeFilters={setFilters} />
+      <ListingGrid searchKey={JSON.stringify(search)} query={listings} empty={empty} />
+      <FloatingButton label={t('market.sell')} {...sellAction} />
+    </Screen>
+  );
 }

@@ -1,0 +1,102 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useCameraPermissions } from 'expo-camera';
+import { buildListing, CURRENCIES } from '../../../tests/marketData';
+import { buildUser, closeApp, getSentBodies, renderApp, server } from '../../../tests/renderApp';
+
+jest.mock('expo-camera', () => ({
+  CameraView: (props: object) => jest.requireActual('react').createElement('View', { testID: 'camera', ...props }),
+  useCameraPermissions: jest.fn(),
+}));
+
+async function openForm(countryCode = 'SA') {
+  server.onGet('/currencies').reply(200, CURRENCIES);
+  const university = { id: 'university-1', name: 'Palm Coast', nameAr: '', countryCode, status: 'approved' } as const;
+  await renderApp('CreateListing', { user: buildUser({ university }) });
+  await screen.findByLabelText('Title');
+}
+
+function publish(fields: Record<string, string>) {
+  for (const [label, text] of Object.entries({ Title: 'Linear Algebra', Price: '60', ...fields })) {
+    fireEvent.changeText(screen.getByLabelText(label), text);
+  }
+  fireEvent.press(screen.getByRole('button', { name: 'Publish' }));
+}
+
+async function openScanner(permission: { granted: boolean; canAskAgain: boolean }) {
+  jest.mocked(useCameraPermissions).mockReturnValue([permission, jest.fn()] as never);
+  await openForm();
+  fireEvent.press(screen.getByRole('button', { name: 'Scan barcode' }));
+}
+
+test.each([
+  ['SA', '٣٥٫٥', { price: 35.5, currency: 'SAR' }],
+  ['KW', '2.125', { price: 2.125, currency: 'KWD' }],
+  ['SA', '0', { price: 0, currency: 'SAR' }],
+])('in %s the price %s is sent exactly', async (countryCode, price, expected) => {
+  await openForm(countryCode);
+
+  publish({ Price: price });
+
+  await waitFor(() => expect(getSentBodies('post', '/listings')).toMatchObject([expected]));
+});
+
+test.each([
+  [{ Price: '2.125' }, /too many decimal places/],
+  [{ Price: '1,250' }, /thousands or decimals/],
+  [{ Price: '10001' }, /highest price is 10,000/],
+  [{ Price: '', Title: '' }, /Enter a number/],
+  [{ 'ISBN (optional)': '9780306406158' }, /ISBN isn't valid/],
+])('%j gets an inline error and is not sent', async (fields, message) => {
+  await openForm();
+
+  publish(fields);
+
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+  expect(getSentBodies('post', '/listings')).toEqual([]);
+});
+
+test('the draft survives a failed request and a restart', async () => {
+  server.onPost('/listings').networkError();
+  await openForm();
+  publish({ Title: 'Geology' });
+  await screen.findByText(/can't reach Zameel/);
+
+  closeApp();
+  await openForm();
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Geology');
+});
+
+test('a scanned barcode fills the ISBN', async () => {
+  await openScanner({ granted: true, canAskAgain: true });
+
+  fireEvent(screen.getByTestId('camera'), 'barcodeScanned', { data: '9780306406157' });
+
+  await waitFor(() => expect(screen.getByLabelText('ISBN (optional)')).toHaveDisplayValue('978-0306406157'));
+});
+
+test('the barcode of another product is refused', async () => {
+  await openScanner({ granted: true, canAskAgain: true });
+
+  fireEvent(screen.getByTestId('camera'), 'barcodeScanned', { data: '4006381333931' });
+
+  expect(screen.getByText(/barcode isn't an ISBN/)).toBeOnTheScreen();
+});
+
+test('a denied camera points to the settings', async () => {
+  await openScanner({ granted: false, canAskAgain: false });
+
+  expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+});
+
+test('an edit keeps the fields that were not changed', async () => {
+  server.onGet('/currencies').reply(200, CURRENCIES);
+  server.onGet('/listings/listing-1').reply(200, buildListing({ price: 2.125, currency: 'KWD' }));
+  await renderApp('EditListing', { params: { id: 'listing-1' }, user: buildUser({ id: 'seller-1' }) });
+
+  fireEvent.changeText(await screen.findByLabelText('Title'), 'Geology');
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  const expected = { title: 'Geology', price: 2.125, currency: 'KWD', courseCode: 'MATH 244' };
+  await waitFor(() => expect(getSentBodies('put', '/listings/listing-1')).toMatchObject([expected]));
+});

@@ -1,0 +1,116 @@
+import type { ReactElement } from 'react';
+import { Controller, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { limits } from '../../services/api/limits.gen';
+import { listingConditionValues } from '../../services/api/schema.gen';
+import type { Schemas } from '../../services/api/types';
+import type { ListingValues } from '../../services/market/schemas';
+import { maskIsbn, maskPrice } from '../../utils/market/masks';
+import { Field } from '../ui/Field';
+import { SegmentedControl } from '../ui/SegmentedControl';
+import { FormTextField } from '../ui/TextField';
+import { CurrencySelect } from './CurrencySelect';
+import { MaskedField } from './MaskedField';
+import { ScanButton } from './ScanButton';
+
+type ListingFieldsProps = { form: UseFormReturn<ListingValues, unknown, Schemas['ListingInput']> };
+
+/** Every field of a listing but its photos. */
+export function ListingFields({ form: { control, setFocus, setValue } }: ListingFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const conditions = listingConditionValues.map((value) => ({ value, label: t(`market.conditions.${value}`) }));
+
+  function getOptionalLabel(name: 'author' | 'isbn' | 'courseCode' | 'description'): string {
+    return t('common.optionalLabel', { label: t(`market.fields.${name}`) });
+  }
+
+  function chainTo(name: keyof ListingValues): { returnKeyType: 'next'; onSubmitEditing: () => void } {
+    return { returnKeyType: 'next', onSubmitEditing: () => setFocus(name) };
+  }
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('market.fields.title')}
+        autoCapitalize="words"
+        {...chainTo('price')}
+      />
+      <View className="flex-row gap-3">
+        <MaskedField
+          control={control}
+          name="price"
+          applyMask={maskPrice}
+          label={t('market.fields.price')}
+          hint={t('market.form.priceHint')}
+          inputMode="decimal"
+          className="flex-1"
+          {...chainTo('isbn')}
+        />
+        <Controller
+          control={control}
+          name="currency"
+          rules={{ deps: 'price' }}
+          render={({ field }) => <CurrencySelect value={field.value} onChange={field.onChange} className="w-28" />}
+        />
+      </View>
+      <Controller
+        control={control}
+        name="condition"
+        render={({ field }) => (
+          <Field label={t('market.fields.condition')} hint={t(`market.conditionHints.${field.value}`)}>
+            <SegmentedControl
+              label={t('market.fields.condition')}
+              options={conditions}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          </Field>
+        )}
+      />
+      <MaskedField
+        control={control}
+        name="isbn"
+        applyMask={maskIsbn}
+        label={getOptionalLabel('isbn')}
+        hint={t('market.form.isbnHint')}
+        // A number pad has no X, which can end an ISBN-10.
+        keyboardType="numbers-and-punctuation"
+        autoCapitalize="characters"
+        trailing={
+          <View className="-me-3">
+            <ScanButton onScan={(isbn) => setValue('isbn', maskIsbn(isbn), { shouldValidate: true })} />
+          </View>
+        }
+        {...chainTo('courseCode')}
+      />
+      <FormTextField
+        control={control}
+        name="courseCode"
+        label={getOptionalLabel('courseCode')}
+        hint={t('market.form.courseCodeHint')}
+        placeholder="MATH 101"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        {...chainTo('author')}
+      />
+      <FormTextField
+        control={control}
+        name="author"
+        label={getOptionalLabel('author')}
+        autoCapitalize="words"
+        {...chainTo('description')}
+      />
+      <FormTextField
+        control={control}
+        name="description"
+        label={getOptionalLabel('description')}
+        placeholder={t('market.form.descriptionPlaceholder')}
+        characterLimit={limits.ListingInput.description.maxLength}
+        multiline
+      />
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { api } from '../../services/api/client';
+import type { operations } from '../../services/api/schema.gen';
+import type { Schemas } from '../../services/api/types';
+import { listingKeys } from '../../services/market/keys';
+import { startFromCachedLists } from '../../services/queryLookup';
+import { useIsOffline } from '../../stores/network';
+import { type PagedQuery, usePagedQuery } from '../usePagedQuery';
+
+type Listing = Schemas['Listing'];
+export type ListingSearch = Omit<NonNullable<operations['listListings']['parameters']['query']>, 'page'>;
+
+export function useListings(search: ListingSearch): PagedQuery<Listing> {
+  return usePagedQuery({
+    queryKey: listingKeys.getSearch(search),
+    fetchPage: (page, signal) => api.get('/listings', { query: { ...search, page }, signal }),
+    // Offline, the previous items would stay on screen as if they were the results.
+    keepsPreviousItems: !useIsOffline(),
+    meta: { isTransient: search.q !== undefined },
+  });
+}
+
+export function useMyListings(): PagedQuery<Listing> {
+  return usePagedQuery({
+    queryKey: listingKeys.mine,
+    fetchPage: (page, signal) => api.get('/me/listings', { query: { page }, signal }),
+  });
+}
+
+export function useListing(id: string): UseQueryResult<Listing> {
+  return useQuery({
+    queryKey: listingKeys.getDetail(id),
+    queryFn: () => api.get('/listings/{id}', { path: { id } }),
+    staleTime: 0,
+    ...startFromCachedLists<Listing>(listingKeys.lists, id),
+  });
+}

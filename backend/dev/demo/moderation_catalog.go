@@ -22,7 +22,7 @@ func (seeder moderationSeeder) seedSuggestions(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
-	if err := seeder.applyAction(ctx, 26, api.ModerationActionApprove, api.ModerationTargetTypeProfessor, approved.ID); err != nil {
+	if err := seeder.applyAction(ctx, 5, api.ModerationActionApprove, api.ModerationTargetTypeProfessor, approved.ID); err != nil {
 		return err
 	}
 	pending := []api.Suggestion{

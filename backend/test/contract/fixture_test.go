@@ -19,14 +19,15 @@ var idQueries = map[string]string{
 	"course":     "SELECT id FROM courses JOIN entry_stats ON target_id = id ORDER BY review_count DESC, code",
 	"correction": "SELECT id FROM corrections ORDER BY created_at",
 	"review":     "SELECT id FROM reviews ORDER BY author_id = @viewer DESC, created_at",
-	"post":       "SELECT id FROM posts ORDER BY type = 'poll' DESC, comment_count DESC, created_at",
+	"post":       "SELECT id FROM posts ORDER BY author_id = @viewer DESC, poll_closes_at DESC NULLS LAST, created_at",
 	"comment":    "SELECT id FROM comments ORDER BY author_id = @viewer DESC, created_at",
-	"listing":    "SELECT id FROM listings ORDER BY seller_id = @viewer DESC, created_at",
-	"chat":       "SELECT id FROM chats ORDER BY @viewer IN (buyer_id, seller_id) DESC, last_sequence DESC, last_message_at",
-	"message":    "SELECT id FROM messages ORDER BY sender_id = @viewer DESC, sent_at",
-	"upload":     "SELECT id FROM uploads",
-	"user":       "SELECT id FROM users ORDER BY email DESC",
-	"decision":   "SELECT id FROM decisions ORDER BY sequence DESC",
+	"listing":    "SELECT id FROM listings ORDER BY created_at DESC",
+	"chat":       "SELECT id FROM chats ORDER BY @viewer IN (buyer_id, seller_id) DESC, last_message_at",
+
+	"message":  "SELECT id FROM messages ORDER BY sender_id = @viewer DESC, sent_at",
+	"upload":   "SELECT id FROM uploads",
+	"user":     "SELECT id FROM users ORDER BY email DESC",
+	"decision": "SELECT id FROM decisions ORDER BY sequence DESC",
 }
 
 // resourceAliases maps the names that do not reduce to a key of idQueries.

@@ -15,6 +15,9 @@ import (
 
 const requestsPerCaller = 20
 
+// writesThatNeverSucceed need a credential or an image, which a schema cannot generate.
+var writesThatNeverSucceed = []string{"verifySignInCode", "signInWithGoogle", "createUpload"}
+
 // exchange is a generated request and its response.
 type exchange struct {
 	request  request
@@ -34,6 +37,9 @@ func sendGeneratedRequests(operation operation, callers []caller, check func(exc
 			generator := newGenerator(seed, caller.idsByResource)
 			generator.isMinimal = seed%2 == 0
 			request := generator.generateRequest(operation)
+			if body := generator.buildValidBody(operation); body != nil {
+				request.body = generator.replaceOneProperty(operation, body)
+			}
 			check(exchange{request, operation.send(caller.Client, request)})
 		}
 	}
@@ -75,20 +81,24 @@ func TestEachReadMatchesItsSchema(t *testing.T) {
 }
 
 func TestEachWriteOfBoundaryValuesMatchesItsSchema(t *testing.T) {
-	callers := signInCallers(t, startDemoServer(t))
+	server := startDemoServer(t)
+	require.NoError(t, server.DB.Exec("UPDATE users SET has_assistant_consent = true").Error)
+	callers := signInCallers(t, server)
 	writes := slices.DeleteFunc(listOperations(t), operation.isRead)
 	// Deletions and the sign-out run last, so that the other writes find their rows and sessions.
 	slices.SortStableFunc(writes, func(first, second operation) int { return getWriteOrder(first) - getWriteOrder(second) })
 	for _, operation := range writes {
 		t.Run(operation.OperationID, func(t *testing.T) {
-			countByStatus := map[int]int{}
+			hasSucceeded := false
 
 			sendGeneratedRequests(operation, callers, func(exchange exchange) {
 				requireDeclaredResponse(t, operation, exchange)
-				countByStatus[exchange.response.Status]++
+				hasSucceeded = hasSucceeded || exchange.response.Status < http.StatusBadRequest
 			})
 
-			t.Log("responses by status:", countByStatus)
+			if !slices.Contains(writesThatNeverSucceed, operation.OperationID) {
+				assert.True(t, hasSucceeded, "no request succeeded; add the operation to buildValidBody or its resource to idQueries")
+			}
 		})
 	}
 }

@@ -1,54 +1,70 @@
-import { Image } from 'expo-image';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getLocalizedName } from '../../locales/format';
 import type { Schemas } from '../../services/api/types';
-import { getDevice } from '../../services/device';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
+import { UploadImage } from '../uploads/UploadImage';
 
 const EXCERPT_LINE_COUNT = 2;
-const IMAGE_STYLE = { width: '100%', aspectRatio: 4 / 3, borderRadius: 12 } as const;
 
-/** Quotes a reported item in full, or as an excerpt. A user's profile has nothing to quote. */
-export function ContentQuote({
-  content,
-  isExcerpt = false,
-}: {
+type ContentQuoteProps = {
+  targetType: Schemas['ModerationTargetType'];
   content: Schemas['ContentPreview'];
   isExcerpt?: boolean;
-}): ReactElement | null {
+};
+
+function Thumbnails({ urls }: { urls: string[] }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View className="flex-row flex-wrap gap-2 py-1">
+      {urls.map((url, index) => (
+        <Touchable
+          key={url}
+          aria-label={t('uploads.photoOf', { position: index + 1, total: urls.length })}
+          onPress={() => navigation.navigate('ImageViewer', { urls, initialIndex: index })}
+          className="h-20 w-20 overflow-hidden rounded-input bg-outline"
+        >
+          <UploadImage url={url} isThumbnail style={{ flex: 1 }} />
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+/** Quotes a reported item in full, or as an excerpt. A user's profile has nothing to quote. */
+export function ContentQuote({ targetType, content, isExcerpt = false }: ContentQuoteProps): ReactElement | null {
   const { t } = useTranslation();
   const title = getLocalizedName({ name: content.title, nameAr: content.titleAr });
   if (!title && !content.text) return null;
-  const [details, imageUrls] = isExcerpt ? [[], []] : [content.details, content.imageUrls];
 
   return (
     <View className="gap-1.5 rounded-button bg-surface px-4 py-3">
-      {title ? (
+      {targetType === 'review' && (
+        <Text variant="caption" tone="muted">
+          {t('moderation.queue.about', { name: title })}
+        </Text>
+      )}
+      {targetType === 'listing' && (
         <Text variant="label" align="content">
           {title}
         </Text>
-      ) : null}
+      )}
       {content.text ? (
         <Text align="content" numberOfLines={isExcerpt ? EXCERPT_LINE_COUNT : undefined}>
           {content.text}
         </Text>
       ) : null}
-      {details.map((detail, index) => (
-        <Text key={index} variant="caption" tone="muted" align="content">
-          {detail}
-        </Text>
-      ))}
-      {imageUrls.map((url, index) => (
-        <Image
-          key={url}
-          source={`${getDevice().apiUrl}${url}/thumbnail`}
-          contentFit="contain"
-          accessibilityLabel={t('moderation.queue.photo', { number: index + 1 })}
-          style={IMAGE_STYLE}
-        />
-      ))}
+      {!isExcerpt &&
+        content.details.map((detail, index) => (
+          <Text key={index} variant="caption" tone="muted" align="content">
+            {detail}
+          </Text>
+        ))}
+      {!isExcerpt && content.imageUrls.length > 0 && <Thumbnails urls={content.imageUrls} />}
     </View>
   );
 }

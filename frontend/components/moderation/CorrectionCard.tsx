@@ -1,9 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsReadOnly } from '../../hooks/account/useIsReadOnly';
 import type { Schemas } from '../../services/api/types';
 import { applyActions } from '../../services/moderation/decisions';
-import { useNavigation } from '@react-navigation/native';
-import { useIsReadOnly } from '../../hooks/account/useIsReadOnly';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';

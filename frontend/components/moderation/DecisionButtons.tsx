@@ -27,7 +27,7 @@ export function DecisionButtons({ choices }: { choices: DecisionChoice[] }): Rea
             isCompact
             isLoading={isRunning}
             isDisabled={isReadOnly || (isPending && !isRunning)}
-            className={choice.variant === 'link' ? 'w-full' : 'min-w-[45%] max-w-full grow'}
+            className={choice.variant === 'link' ? '-mb-2 w-full' : 'min-w-[48%] max-w-full grow'}
             onPress={() => {
               void selectionAsync();
               mutate(choice);

@@ -45,7 +45,7 @@ export function DecisionCard({ decision }: { decision: Decision }): ReactElement
       />
       <StatusLabel icon={TARGET_ICONS[targetType]} label={targetLabel} tone="foreground" />
       {mergedInto && <StatusLabel icon="arrow-forward" label={formatEntryName(mergedInto)} tone="foreground" />}
-      {content && <ContentQuote content={content} isExcerpt />}
+      {content && <ContentQuote targetType={targetType} content={content} isExcerpt />}
       <FieldChanges changes={decision.changes} />
       {reversal && (
         <DecisionButtons

@@ -76,7 +76,7 @@ export function ReportedItemCard({ item, content }: { item: Schemas['QueueItem']
       <CardHeading icon={TARGET_ICONS[targetType]} title={t(`moderation.targets.${targetType}`)} subtitle={authorName}>
         {content.isHidden && <StatusLabel icon="eye-off" label={t('common.hidden')} tone="warning" />}
       </CardHeading>
-      <ContentQuote content={content} />
+      <ContentQuote targetType={targetType} content={content} />
       {reasons.map((summary) => (
         <ReasonRow key={summary.reason} summary={summary} />
       ))}

@@ -1,3 +1,4 @@
+import { getCountryName } from '../../locales/countries';
 import { getLocalizedName } from '../../locales/format';
 import type { Schemas } from '../../services/api/types';
 import { joinDetails } from '../../utils/text';
@@ -11,7 +12,7 @@ export function formatEntryName(entry: Entry): string {
 
 /** The department and university of a professor, the university of a course, or the city of a university. */
 export function formatEntryDetails(entry: Entry): string {
-  if (entry.type === 'university') return joinDetails(entry.city, entry.countryCode);
+  if (entry.type === 'university') return joinDetails(entry.city, getCountryName(entry.countryCode));
   return joinDetails(
     entry.type === 'professor' && entry.department,
     entry.university && getLocalizedName(entry.university),

@@ -93,7 +93,7 @@ export const moderation = {
     authorSuspended: 'حساب الكاتب موقوف',
     keepHidden: 'إبقاؤه مخفيًا',
     hideAndSuspend: 'إخفاء وإيقاف الكاتب',
-    photo: 'الصورة {{number}}',
+    about: 'عن {{name}}',
     refresh: 'تحقق مجددًا',
     emptyTitle: 'لا شيء بانتظارك',
     emptyMessages: {

@@ -89,7 +89,7 @@ export const moderation = {
     authorSuspended: 'The author is suspended',
     keepHidden: 'Keep hidden',
     hideAndSuspend: 'Hide and suspend the author',
-    photo: 'Photo {{number}}',
+    about: 'About {{name}}',
     refresh: 'Check again',
     emptyTitle: 'All caught up',
     emptyMessages: {

@@ -5,7 +5,7 @@ import { getSentBodies, renderApp, server } from '../../../tests/renderApp';
 async function saveName(name: string) {
   server.onPost('/moderation/actions').reply(204);
   await renderApp('CorrectEntry', { user: moderator, params: { entry: pendingProfessor } });
-  fireEvent.changeText(await screen.findByLabelText('Name'), name);
+  fireEvent.changeText(await screen.findByLabelText('Full name'), name);
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
 }
 

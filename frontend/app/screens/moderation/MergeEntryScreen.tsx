@@ -29,7 +29,7 @@ export function MergeEntryScreen({ route: { params: source } }: StaticScreenProp
   });
 
   function startMerge(target: Schemas['EntrySummary']): void {
-    merge.mutate(target, { onSuccess: (isMerged) => isMerged && navigation.goBack() });
+    merge.mutate(target, { onSuccess: (isMerged) => isMerged && navigation.isFocused() && navigation.goBack() });
   }
 
   return (

@@ -1,0 +1,22 @@
+import { expect, type Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+import type { Schemas } from '../../../services/api/types';
+import { type Account, callApi } from './accounts';
+
+export function createPost(author: Account) {
+  const text = `Essays written for you, order ${randomUUID().slice(0, 8)}`;
+  return callApi<Schemas['Post']>(author, 'POST', '/posts', { type: 'update', text });
+}
+
+/** Scrolls a virtualized list of cards until it has drawn the one with the text. */
+export async function scrollToCard(page: Page, text: string) {
+  const cards = page.getByRole('article');
+  const card = cards.filter({ hasText: text }).first();
+  await cards.first().hover();
+  await expect(async () => {
+    if (!(await card.isVisible())) await page.mouse.wheel(0, 400);
+    await expect(card).toBeVisible({ timeout: 300 });
+  }).toPass({ intervals: [0] });
+  await card.evaluate((element) => element.scrollIntoView());
+  return card;
+}

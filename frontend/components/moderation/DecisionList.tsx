@@ -1,17 +1,22 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useDecisions } from '../../hooks/moderation/queries';
+import type { PagedQuery } from '../../hooks/usePagedQuery';
+import type { Schemas } from '../../services/api/types';
 import { Chip } from '../ui/Chip';
 import { EmptyState } from '../ui/EmptyState';
 import { PagedList } from '../ui/PagedList';
 import { CardsSkeleton } from './CardsSkeleton';
 import { DecisionCard } from './DecisionCard';
 
-export function DecisionList(): ReactElement {
+type DecisionListProps = {
+  query: PagedQuery<Schemas['Decision']>;
+  onlySuspensions: boolean;
+  onFilterChange: (onlySuspensions: boolean) => void;
+};
+
+export function DecisionList({ query, onlySuspensions, onFilterChange }: DecisionListProps): ReactElement {
   const { t } = useTranslation();
-  const [onlySuspensions, setOnlySuspensions] = useState(false);
-  const query = useDecisions(onlySuspensions);
 
   return (
     <PagedList
@@ -24,15 +29,11 @@ export function DecisionList(): ReactElement {
       )}
       ListHeaderComponent={
         <View className="flex-row flex-wrap gap-x-2 pb-2">
-          <Chip
-            label={t('moderation.log.all')}
-            isSelected={!onlySuspensions}
-            onPress={() => setOnlySuspensions(false)}
-          />
+          <Chip label={t('moderation.log.all')} isSelected={!onlySuspensions} onPress={() => onFilterChange(false)} />
           <Chip
             label={t('moderation.log.suspensions')}
             isSelected={onlySuspensions}
-            onPress={() => setOnlySuspensions(true)}
+            onPress={() => onFilterChange(true)}
           />
         </View>
       }

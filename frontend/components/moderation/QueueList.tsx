@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useQueue } from '../../hooks/moderation/queries';
+import type { PagedQuery } from '../../hooks/usePagedQuery';
 import type { Schemas } from '../../services/api/types';
 import { EmptyState } from '../ui/EmptyState';
 import { PagedList } from '../ui/PagedList';
@@ -17,9 +17,10 @@ function QueueCard({ item }: { item: Schemas['QueueItem'] }): ReactElement | nul
   return correction ? <CorrectionCard correction={correction} entry={entry} /> : <PendingEntryCard entry={entry} />;
 }
 
-export function QueueList({ section }: { section: Schemas['QueueSection'] }): ReactElement {
+type QueueListProps = { section: Schemas['QueueSection']; query: PagedQuery<Schemas['QueueItem']> };
+
+export function QueueList({ section, query }: QueueListProps): ReactElement {
   const { t } = useTranslation();
-  const query = useQueue(section);
 
   return (
     <PagedList

@@ -16,18 +16,23 @@ export function useBlockedUsers(): PagedQuery<Schemas['BlockedUser']> {
   });
 }
 
-export function useQueue(section: Schemas['QueueSection']): PagedQuery<Schemas['QueueItem']> {
+/** Loads nothing while section is undefined. */
+export function useQueue(section: Schemas['QueueSection'] | undefined): PagedQuery<Schemas['QueueItem']> {
   return usePagedQuery({
     ...MODERATOR_QUERY_OPTIONS,
     queryKey: ['moderation', 'queue', section],
+    enabled: section !== undefined,
     fetchPage: (page, signal) => api.get('/moderation/queue', { query: { section, page }, signal }),
   });
 }
 
-export function useDecisions(onlySuspensions: boolean): PagedQuery<Schemas['Decision']> {
+type DecisionOptions = { onlySuspensions: boolean; isEnabled: boolean };
+
+export function useDecisions({ onlySuspensions, isEnabled }: DecisionOptions): PagedQuery<Schemas['Decision']> {
   return usePagedQuery({
     ...MODERATOR_QUERY_OPTIONS,
     queryKey: ['moderation', 'decisions', onlySuspensions],
+    enabled: isEnabled,
     fetchPage: (page, signal) => api.get('/moderation/decisions', { query: { onlySuspensions, page }, signal }),
   });
 }

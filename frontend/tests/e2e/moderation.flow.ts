@@ -84,7 +84,7 @@ test('the app is read-only from a suspension until it is reversed', async ({ ope
   await expect(postButton).toBeEnabled();
 
   await (await scrollToCard(moderation, post.text)).getByRole('button', { name: /suspend the author/ }).click();
-  await pressButton(moderation, 'Suspend');
+  await moderation.getByRole('dialog').getByRole('button', { name: 'Suspend' }).click();
   await expect(banner).toBeVisible();
   await expect(postButton).toBeDisabled();
 

@@ -1,15 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUser } from '../../stores/session';
 import { EmptyState } from '../ui/EmptyState';
 
-/** Explains, in place of its children, to anyone but an active moderator who opens a link to them. */
-export function ModeratorGate({ children }: PropsWithChildren): ReactNode {
+/** What anyone but an active moderator sees after opening a link to the queue. */
+export function ModeratorsOnly(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const user = useUser();
-  if (user?.role === 'moderator' && user.status === 'active') return children;
 
   return (
     <EmptyState

@@ -2,8 +2,12 @@ package moderation
 
 import (
 	"context"
+	"database/sql"
+	"fmt"
+	"strings"
 	"time"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"zameel/api"
@@ -11,18 +15,32 @@ import (
 	"zameel/internal/pagetoken"
 )
 
-// queueQuery has a partial index on (queued_at, target_id) in each branch.
-const queueQuery = `
-	SELECT 'reports' AS section, target_type, target_id, queued_at FROM moderation_cases
-	WHERE queued_at IS NOT NULL AND (target_type <> 'review' OR (SELECT true FROM reviews WHERE id = moderation_cases.target_id))
-	UNION ALL
-	SELECT 'entries', 'university', id, created_at FROM universities WHERE status = 'pending'
-	UNION ALL
-	SELECT 'entries', 'professor', id, created_at FROM professors WHERE status = 'pending'
-	UNION ALL
-	SELECT 'entries', 'course', id, created_at FROM courses WHERE status = 'pending'
-	UNION ALL
-	SELECT 'corrections', 'correction', id, created_at FROM corrections WHERE status = 'open'`
+// queueSources select the rows of each section. Each has a partial index on (queued_at, target_id).
+var queueSources = []struct {
+	section api.QueueSection
+	query   string
+}{
+	{api.QueueSectionReports, `
+		SELECT target_type, target_id, queued_at FROM moderation_cases
+		WHERE queued_at IS NOT NULL AND (target_type <> 'review' OR (SELECT true FROM reviews WHERE id = moderation_cases.target_id))`},
+	{api.QueueSectionEntries, "SELECT 'university'::text, id, created_at FROM universities WHERE status = 'pending'"},
+	{api.QueueSectionEntries, "SELECT 'professor'::text, id, created_at FROM professors WHERE status = 'pending'"},
+	{api.QueueSectionEntries, "SELECT 'course'::text, id, created_at FROM courses WHERE status = 'pending'"},
+	{api.QueueSectionCorrections, "SELECT 'correction'::text, id, created_at FROM corrections WHERE status = 'open'"},
+}
+
+// buildQueueQuery limits each source before the union; otherwise PostgreSQL sorts the whole queue.
+func buildQueueQuery(section *api.QueueSection) string {
+	orderAndLimit := fmt.Sprintf(" ORDER BY queued_at, target_id LIMIT %d", pagetoken.PageSize+1)
+	var branches []string
+	for _, source := range queueSources {
+		if section == nil || *section == source.section {
+			branches = append(branches, "(SELECT * FROM ("+source.query+") AS source (target_type, target_id, queued_at)"+
+				" WHERE (queued_at, target_id) > (@queuedAt, @targetID)"+orderAndLimit+")")
+		}
+	}
+	return "SELECT * FROM (" + strings.Join(branches, " UNION ALL ") + ") AS queue" + orderAndLimit
+}
 
 type queueRow struct {
 	TargetType api.ModerationTargetType
@@ -67,15 +85,14 @@ func (service *Service) findQueueRows(ctx context.Context, params api.ListModera
 	if err != nil {
 		return nil, nil, err
 	}
-	query := service.DB.WithContext(ctx).Table("(" + queueQuery + ") AS queue").Order("queued_at, target_id").Limit(pagetoken.PageSize + 1)
-	if params.Section != nil {
-		query = query.Where("section = ?", *params.Section)
-	}
-	if cursor != nil {
-		query = query.Where("(queued_at, target_id) > (?, ?)", cursor.QueuedAt, cursor.TargetID)
+	if cursor == nil {
+		cursor = &queueRow{TargetID: uuid.Nil.String()}
 	}
 	var rows []queueRow
-	if err := query.Scan(&rows).Error; err != nil {
+	err = service.DB.WithContext(ctx).
+		Raw(buildQueueQuery(params.Section), sql.Named("queuedAt", cursor.QueuedAt), sql.Named("targetID", cursor.TargetID)).
+		Scan(&rows).Error
+	if err != nil {
 		return nil, nil, err
 	}
 	return pagetoken.Paginate(service.PageTokens, rows, func(last queueRow) queueRow { return last })

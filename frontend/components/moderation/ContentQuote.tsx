@@ -26,7 +26,7 @@ function Thumbnails({ urls }: { urls: string[] }): ReactElement {
           key={url}
           aria-label={t('uploads.photoOf', { position: index + 1, total: urls.length })}
           onPress={() => navigation.navigate('ImageViewer', { urls, initialIndex: index })}
-          className="h-20 w-20 overflow-hidden rounded-input bg-outline"
+          className="h-16 w-16 overflow-hidden rounded-input bg-outline"
         >
           <UploadImage url={url} isThumbnail style={{ flex: 1 }} />
         </Touchable>

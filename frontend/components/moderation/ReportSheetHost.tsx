@@ -1,6 +1,7 @@
 import { useSelector } from '@legendapp/state/react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDecisionSync } from '../../hooks/moderation/useDecisionSync';
 import { showError } from '../../services/api/errors';
 import { applyActions } from '../../services/moderation/decisions';
 import { confirmBlock } from '../../services/moderation/report';
@@ -20,6 +21,7 @@ export function ReportSheetHost(): ReactElement | null {
   const { t } = useTranslation();
   const target = useSelector(() => reportTarget$.get());
   const user = useUser();
+  useDecisionSync();
   if (!target || !user) return null;
   const { targetType, targetId, author } = target;
   const isSuspended = user.status === 'suspended';
@@ -28,7 +30,7 @@ export function ReportSheetHost(): ReactElement | null {
     <Sheet
       key={targetId}
       title={t(`moderation.report.titles.${targetType}`)}
-      subtitle={t('moderation.report.privacy')}
+      subtitle={isSuspended ? undefined : t('moderation.report.privacy')}
       onClose={closeSheet}
     >
       {isSuspended ? (

@@ -90,7 +90,7 @@ func writeRandomly(t *testing.T, student testserver.Client, campus testserver.Ca
 	case choice == 0:
 		assertNoServerError(student.Delete("/reviews/" + review.ID))
 	case choice == 1:
-		assert.NoError(t, campus.DB.Exec(
+		require.NoError(t, campus.DB.Exec(
 			"UPDATE reviews SET status = CASE status WHEN 'hidden' THEN 'visible' ELSE 'hidden' END WHERE id = ?", review.ID).Error)
 	default:
 		assertNoServerError(student.Patch("/reviews/"+review.ID, JSON{"scores": JSON{"quality": quality}, "wouldTakeAgain": quality > 2}))

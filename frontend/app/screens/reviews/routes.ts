@@ -1,7 +1,12 @@
-import { WriteReviewScreen } from './WriteReviewScreen';
+import { formOptions } from '../../navigation/options';
 import { MyReviewsScreen } from './MyReviewsScreen';
+import { WriteReviewScreen } from './WriteReviewScreen';
 
 export const reviewsRoutes = {
-  WriteReview: { screen: WriteReviewScreen, linking: 'review/:targetType/:targetId' },
+  WriteReview: {
+    screen: WriteReviewScreen,
+    options: formOptions,
+    linking: 'review/:targetType(university|professor|course)/:targetId',
+  },
   MyReviews: { screen: MyReviewsScreen, linking: 'my/reviews' },
 };

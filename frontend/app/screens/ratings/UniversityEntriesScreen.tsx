@@ -1,0 +1,91 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { EntryRow } from '../../../components/search/EntryRow';
+import { MenuChip } from '../../../components/ratings/MenuChip';
+import { Button } from '../../../components/ui/Button';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { Header } from '../../../components/ui/Header';
+import { PagedList } from '../../../components/ui/PagedList';
+import { Screen } from '../../../components/ui/Screen';
+import { Text } from '../../../components/ui/Text';
+import { DEFAULT_RANKING_FILTERS, useRanking } from '../../../hooks/ratings/useRanking';
+import { getLocalizedName } from '../../../locales/format';
+import { entrySortValues } from '../../../services/api/schema.gen';
+import type { Schemas } from '../../../services/api/types';
+import { openSuggestEntry } from '../../../services/catalog/suggest';
+import { buildEntryQuery } from '../../../services/ratings/entries';
+import { formatDepartment } from '../../../services/ratings/labels';
+
+type UniversityEntriesScreenProps = StaticScreenProps<{ id: string; type: Schemas['SavedEntryType'] }>;
+
+function renderEntry({ item }: { item: Schemas['EntrySummary'] }): ReactElement {
+  return <EntryRow entry={item} showsUniversity={false} />;
+}
+
+/** All professors, or all courses, of a university. */
+export function UniversityEntriesScreen({ route: { params } }: UniversityEntriesScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const { id, type } = params;
+  const [filters, setFilters] = useState(DEFAULT_RANKING_FILTERS);
+  const { query, departments } = useRanking(id, type, filters);
+  const university = useQuery(buildEntryQuery('university', id)).data;
+  const addEntry = { label: t(`ratings.list.add.${type}`), onPress: () => openSuggestEntry({ type, university }) };
+  const departmentOptions = [
+    { value: undefined, label: t('ratings.list.allDepartments') },
+    ...departments.map((value) => ({ value, label: type === 'professor' ? formatDepartment(value) : value })),
+  ];
+
+  const header = (
+    <Header>
+      <Text variant="heading" role="heading" align="center">
+        {t(`ratings.${type}s`)}
+      </Text>
+      <Text variant="caption" tone="muted" align="center" numberOfLines={1}>
+        {university ? getLocalizedName(university) : ' '}
+      </Text>
+    </Header>
+  );
+  return (
+    <Screen header={header} savedAt={query.dataUpdatedAt}>
+      <View className="flex-row flex-wrap gap-x-2 px-5 pb-1">
+        <MenuChip
+          title={t('ratings.list.sortBy')}
+          icon="swap-vertical"
+          options={entrySortValues.map((value) => ({ value, label: t(`ratings.list.sorts.${value}`) }))}
+          value={filters.sort}
+          onChange={(sort) => setFilters({ ...filters, sort })}
+        />
+        {departments.length > 0 && (
+          <MenuChip
+            title={t('ratings.list.department')}
+            icon="library-outline"
+            options={departmentOptions}
+            value={filters.department}
+            onChange={(department) => setFilters({ ...filters, department })}
+          />
+        )}
+      </View>
+      <PagedList
+        // A new order starts at the top.
+        key={JSON.stringify(filters)}
+        query={query}
+        keyExtractor={(entry) => entry.id}
+        renderItem={renderEntry}
+        empty={
+          <EmptyState
+            icon="school"
+            title={t(`ratings.list.empty.${type}`)}
+            message={t('ratings.list.emptyHint')}
+            action={addEntry}
+          />
+        }
+        footer={
+          query.data?.length ? <Button {...addEntry} variant="secondary" icon="add" className="mt-5" /> : undefined
+        }
+      />
+    </Screen>
+  );
+}

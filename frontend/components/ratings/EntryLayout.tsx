@@ -1,0 +1,99 @@
+import { useQuery } from '@tanstack/react-query';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useIsReadOnly } from '../../hooks/account/useIsReadOnly';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { buildEntryQuery, type Entry } from '../../services/ratings/entries';
+import { openReviewForm } from '../../services/ratings/navigation';
+import { buildReviewsQuery, DEFAULT_REVIEW_FILTERS } from '../../services/reviews/reviews';
+import { ReviewList } from '../reviews/ReviewList';
+import { Button } from '../ui/Button';
+import { Header } from '../ui/Header';
+import { isRemoved, QueryFallback } from '../ui/QueryFallback';
+import { Screen } from '../ui/Screen';
+import { ScrollScreen } from '../ui/ScrollScreen';
+import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
+import { EntryActions } from './EntryActions';
+
+type EntryLayoutProps<Type extends Entry['type']> = {
+  type: Type;
+  id: string;
+  /** Renders what is above the reviews. */
+  renderSummary: (entry: Entry<Type>) => ReactNode;
+  /** Renders a footer button beside Rate. */
+  renderSecondaryAction?: (entry: Entry<Type>) => ReactNode;
+  /** Refetches the summary's own queries, on pull to refresh. */
+  onRefresh?: () => Promise<unknown>;
+};
+
+/** The frame of the three detail screens. It requests the entry and its reviews together. */
+export function EntryLayout<Type extends Entry['type']>({
+  type,
+  id,
+  renderSummary,
+  renderSecondaryAction,
+  onRefresh,
+}: EntryLayoutProps<Type>): ReactElement {
+  const [filters, setFilters] = useState(DEFAULT_REVIEW_FILTERS);
+  const entryQuery = useQuery(buildEntryQuery(type, id));
+  const reviewsQuery = usePagedQuery({ ...buildReviewsQuery(type, id, filters), keepsPreviousItems: true });
+  const entry = entryQuery.data;
+
+  if (!entry || isRemoved(entryQuery)) {
+    const refetch = (): Promise<unknown> => Promise.all([entryQuery.refetch(), reviewsQuery.refetch(), onRefresh?.()]);
+    return (
+      <ScrollScreen header={<Header />}>
+        <QueryFallback query={{ ...entryQuery, refetch }} skeleton={<EntrySkeleton />} />
+      </ScrollScreen>
+    );
+  }
+  const footer = (
+    <View className="flex-row gap-3">
+      {renderSecondaryAction?.(entry)}
+      <RateButton entry={entry} />
+    </View>
+  );
+  return (
+    <Screen
+      header={<Header actions={<EntryActions entry={entry} />} />}
+      footer={footer}
+      savedAt={entryQuery.dataUpdatedAt}
+    >
+      <ReviewList
+        entry={entry}
+        query={reviewsQuery}
+        filters={filters}
+        onChangeFilters={setFilters}
+        summary={renderSummary(entry)}
+        onRefresh={() => Promise.all([entryQuery.refetch(), onRefresh?.()])}
+      />
+    </Screen>
+  );
+}
+
+function RateButton({ entry }: { entry: Entry }): ReactElement {
+  const { t } = useTranslation();
+  const isReadOnly = useIsReadOnly();
+  return (
+    <Button
+      label={t('ratings.rate')}
+      icon="star"
+      className="flex-1"
+      isDisabled={isReadOnly || entry.status === 'rejected'}
+      onPress={() => openReviewForm(entry)}
+    />
+  );
+}
+
+function EntrySkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      <SkeletonBlock className="h-7 w-3/5 rounded-full" />
+      <SkeletonBlock className="h-4 w-4/5 rounded-full" />
+      <SkeletonBlock className="h-[340px] rounded-hero" />
+      <SkeletonBlock className="h-9 w-2/3 rounded-full" />
+      <SkeletonBlock className="h-40 rounded-card" />
+    </Skeleton>
+  );
+}

@@ -1,0 +1,37 @@
+import { useMutation } from '@tanstack/react-query';
+import { selectionAsync } from 'expo-haptics';
+import { useTranslation } from 'react-i18next';
+import { runAsStudent } from '../../services/account/access';
+import { api } from '../../services/api/client';
+import { navigationRef } from '../../services/navigation';
+import { queryClient } from '../../services/queryClient';
+import { buildEntryQuery, type Entry, updateCachedEntry } from '../../services/ratings/entries';
+import { savedEntriesQuery } from '../../services/ratings/saved';
+import { showToast } from '../../stores/overlays';
+
+/** Returns a function that toggles whether the entry is saved, after any sign-in. */
+export function useSaveEntry({ id, type, isSaved }: Entry<'professor' | 'course'>): () => void {
+  const { t } = useTranslation();
+  const { mutate } = useMutation({
+    // Quick taps reach the server in order.
+    scope: { id: `save:${id}` },
+    mutationFn: (shouldSave: boolean) =>
+      shouldSave
+        ? api.put('/me/saved-entries/{id}', { path: { id }, body: { targetType: type } })
+        : api.delete('/me/saved-entries/{id}', { path: { id } }),
+    onMutate: (shouldSave) => {
+      void selectionAsync();
+      updateCachedEntry(id, { isSaved: shouldSave });
+    },
+    onError: (_error, shouldSave) => updateCachedEntry(id, { isSaved: !shouldSave }),
+    onSuccess: async (_response, shouldSave) => {
+      const action = { label: t('ratings.saved.view'), onPress: () => navigationRef.navigate('Saved') };
+      if (shouldSave) showToast({ message: t('ratings.saved.confirmation'), tone: 'success', action });
+      void queryClient.invalidateQueries({ queryKey: ['profile'] });
+      await queryClient.prefetchQuery({ ...savedEntriesQuery, staleTime: 0 });
+      // The entry's query takes its pinned state from the list.
+      await queryClient.prefetchQuery({ ...buildEntryQuery(type, id), staleTime: 0 });
+    },
+  });
+  return () => runAsStudent(() => mutate(!isSaved));
+}

@@ -65,6 +65,9 @@ func (seeder *seeder) seedTimeline(ctx context.Context) error {
 		rows.addComments(post, record, usersByName)
 		rows.addReactions(post, record, seeder.shuffleAudience())
 	}
+	// Layla's Home opens on a poll with its results.
+	rows.likes = append(rows.likes, model.Like{PostID: rows.posts[0].ID, UserID: seeder.layla.ID})
+	rows.votes = append(rows.votes, model.Vote{PostID: rows.posts[0].ID, UserID: seeder.layla.ID})
 	for _, tableRows := range []any{rows.posts, rows.comments, rows.likes, rows.votes} {
 		if err := seeder.DB.Create(tableRows).Error; err != nil {
 			return fmt.Errorf("insert of %T: %w", tableRows, err)

@@ -2,7 +2,6 @@ package timeline
 
 import (
 	"context"
-	"fmt"
 
 	"gorm.io/gorm"
 
@@ -11,10 +10,6 @@ import (
 	"zameel/internal/model"
 	"zameel/internal/pagetoken"
 )
-
-// newestPageOrder has a literal LIMIT. With GORM's bound one, PostgreSQL plans each request again,
-// which takes longer than running the query.
-var newestPageOrder = fmt.Sprintf("posts.created_at DESC, posts.id DESC LIMIT %d", pagetoken.PageSize+1)
 
 // ListPosts returns one page of the timeline of a university, or of all universities.
 func (service *Service) ListPosts(ctx context.Context, viewer *model.User, params api.ListPostsParams) (api.PostPage, error) {
@@ -61,7 +56,7 @@ func (service *Service) readPostPage(query *gorm.DB, pageToken *string) (api.Pos
 	if cursor != nil {
 		query = query.Where("(posts.created_at, posts.id) < (?, ?)", cursor.CreatedAt, cursor.ID)
 	}
-	posts, err := scanPosts(query.Order(newestPageOrder), service.Now())
+	posts, err := scanPosts(query.Order("posts.created_at DESC, posts.id DESC").Limit(pagetoken.PageSize+1), service.Now())
 	if err != nil {
 		return api.PostPage{}, err
 	}

@@ -16,6 +16,7 @@ export function Poll({ post, closesAt, onVote }: PollProps): ReactElement {
   const { t } = useTranslation();
   const { id, pollOptions = [], isPollClosed = false } = post;
   const results = calculatePollResults(pollOptions);
+  const winningCount = Math.max(1, ...pollOptions.map(({ votes }) => votes ?? 0));
 
   const deadlineText = useSelector(() => {
     if (isPollClosed) return t('timeline.poll.closed');
@@ -38,6 +39,7 @@ export function Poll({ post, closesAt, onVote }: PollProps): ReactElement {
             text={option.text}
             percent={results?.percents[index]}
             isChosen={index === post.votedOptionIndex}
+            isHighlighted={isPollClosed ? option.votes === winningCount : index === post.votedOptionIndex}
             isDisabled={isPollClosed || post.status === 'hidden'}
             onPress={() => onVote(index)}
           />

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { type Control, useController, useFieldArray } from 'react-hook-form';
+import { useController, useFieldArray, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { type PostFormValues, postLimits } from '../../hooks/timeline/postFormSchema';
@@ -13,11 +13,9 @@ import { FormTextField } from '../ui/TextField';
 const HOURS_PER_DAY = 24;
 const DURATIONS_IN_HOURS = [1, 6, ...[1, 3, 7, 14].map((days) => days * HOURS_PER_DAY)];
 
-export function PollFields({
-  control,
-}: {
-  control: Control<PostFormValues, unknown, Schemas['PostRequest']>;
-}): ReactElement {
+type PollFieldsProps = { form: UseFormReturn<PostFormValues, unknown, Schemas['PostRequest']> };
+
+export function PollFields({ form: { control, setFocus } }: PollFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { fields, append, remove } = useFieldArray({ control, name: 'pollOptions' });
   const { field: duration } = useController({ control, name: 'pollDurationHours' });
@@ -36,7 +34,9 @@ export function PollFields({
           control={control}
           name={`pollOptions.${index}.text`}
           label={t('timeline.composer.option', { position: index + 1 })}
-          returnKeyType="done"
+          returnKeyType={index + 1 < fields.length ? 'next' : 'done'}
+          submitBehavior={index + 1 < fields.length ? 'submit' : 'blurAndSubmit'}
+          onSubmitEditing={() => setFocus(`pollOptions.${index + 1}.text`)}
           trailing={
             fields.length > minItems && (
               <View className="-me-3">

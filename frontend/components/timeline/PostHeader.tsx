@@ -15,8 +15,10 @@ type PostHeaderProps = { post: Schemas['Post']; showsUniversity: boolean; onDele
 export function PostHeader({ post, showsUniversity, onDeleted }: PostHeaderProps): ReactElement {
   const { t } = useTranslation();
   const age = useAge(post.createdAt);
-  const context =
-    showsUniversity && post.university ? getLocalizedName(post.university) : t(`timeline.types.${post.type}`);
+  const details =
+    showsUniversity && post.university
+      ? joinDetails(age, getLocalizedName(post.university))
+      : joinDetails(t(`timeline.types.${post.type}`), age);
   return (
     <View className="-me-2.5 flex-row items-center gap-3">
       <Avatar name={post.authorName} />
@@ -24,8 +26,8 @@ export function PostHeader({ post, showsUniversity, onDeleted }: PostHeaderProps
         <Text variant="label" numberOfLines={1}>
           {post.authorName}
         </Text>
-        <Text variant="caption" tone="muted" numberOfLines={2}>
-          {joinDetails(context, age)}
+        <Text variant="caption" tone="muted" numberOfLines={1}>
+          {details}
         </Text>
       </View>
       <IconButton

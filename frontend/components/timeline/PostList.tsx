@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, RefObject } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsReadOnly } from '../../hooks/account/useIsReadOnly';
@@ -11,26 +11,28 @@ import type { Schemas } from '../../services/api/types';
 import { EmptyState } from '../ui/EmptyState';
 import { FloatingButton } from '../ui/FloatingButton';
 import { PagedList } from '../ui/PagedList';
-import { StatusLabel } from '../ui/StatusLabel';
 import { PostRow } from './PostCard';
 import { PostsSkeleton } from './PostsSkeleton';
 
 type Post = Schemas['Post'];
 
 type PostListProps = {
-  listRef: RefObject<FlashListRef<Post> | null>;
   query: PagedQuery<Post>;
   emptyText: { title: string; message?: string };
   header?: ReactElement;
+  /** Shown after the last post. */
+  footer?: ReactElement;
   showsUniversity?: boolean;
 };
 
 /** A paged list of posts, with the button that opens the composer. */
-export function PostList({ listRef, query, emptyText, header, showsUniversity = false }: PostListProps): ReactElement {
+export function PostList({ query, emptyText, header, footer, showsUniversity = false }: PostListProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isReadOnly = useIsReadOnly();
-  const recordScrollAnchor = useScrollAnchor(listRef);
+  const listRef = useRef<FlashListRef<Post>>(null);
+  const recordScrollAnchor = useScrollAnchor(listRef, query.data);
+  useScrollToTop(listRef);
   const isEmpty = query.data?.length === 0;
   const composeAction = {
     onPress: (): void => runAsStudent(() => navigation.navigate('Composer')),
@@ -52,7 +54,7 @@ export function PostList({ listRef, query, emptyText, header, showsUniversity = 
         empty={
           <EmptyState icon="chatbubbles" {...emptyText} action={{ label: t('timeline.writePost'), ...composeAction }} />
         }
-        footer={isEmpty ? undefined : <EndOfPosts />}
+        footer={isEmpty ? undefined : footer}
       />
       {!isEmpty && <FloatingButton label={t('timeline.post')} {...composeAction} />}
     </View>
@@ -61,13 +63,4 @@ export function PostList({ listRef, query, emptyText, header, showsUniversity = 
 
 function PostSeparator(): ReactElement {
   return <View className="h-3.5" />;
-}
-
-function EndOfPosts(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <View className="items-center pt-6">
-      <StatusLabel icon="checkmark-circle-outline" label={t('timeline.caughtUp')} />
-    </View>
-  );
 }

@@ -27,6 +27,7 @@ export function usePost(id: string): UseQueryResult<Schemas['Post']> {
     queryKey: postKeys.detail(id),
     queryFn: () => fetchPost(id),
     initialData: () => findListedPost(id),
+    initialDataUpdatedAt: 0,
     staleTime: 0,
   });
 }

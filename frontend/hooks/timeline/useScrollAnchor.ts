@@ -1,33 +1,42 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { type RefObject, useEffect, useRef } from 'react';
+import { type RefObject, useEffectEvent, useLayoutEffect, useRef } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-type Anchor = { index: number; offsetInItem: number };
+type Anchor = { id: string; offsetInItem: number };
 
 /**
- * Keeps the first visible item in place when a fold or a rotation changes the width, and with it
- * every row's height. Returns the list's onScroll handler.
+ * Keeps the first visible item on screen when a fold or a rotation changes the row heights, or a
+ * background refetch adds items above it. At the top of the list nothing is anchored, so new items
+ * show. Returns the list's onScroll handler.
  */
-export function useScrollAnchor<Item>(listRef: RefObject<FlashListRef<Item> | null>): () => void {
+export function useScrollAnchor<Item extends { id: string }>(
+  listRef: RefObject<FlashListRef<Item> | null>,
+  items: Item[] = [],
+): () => void {
   const { width } = useWindowDimensions();
+  const firstItemId = items[0]?.id;
   const anchor = useRef<Anchor>(undefined);
-  const anchoredWidth = useRef(width);
+  const isRestoring = useRef(false);
 
-  useEffect(() => {
-    const { index, offsetInItem } = anchor.current ?? {};
-    // The list measures its new width after this commit.
-    const frameId = requestAnimationFrame(async () => {
-      if (index !== undefined) await listRef.current?.scrollToIndex({ index, viewOffset: offsetInItem });
-      anchoredWidth.current = width;
-    });
+  const restoreAnchor = useEffectEvent(async () => {
+    const index = items.findIndex(({ id }) => id === anchor.current?.id);
+    if (index >= 0) await listRef.current?.scrollToIndex({ index, viewOffset: anchor.current?.offsetInItem });
+    isRestoring.current = false;
+  });
+
+  useLayoutEffect(() => {
+    isRestoring.current = true;
+    // The list measures its rows after this commit.
+    const frameId = requestAnimationFrame(() => void restoreAnchor());
     return () => cancelAnimationFrame(frameId);
-  }, [listRef, width]);
+  }, [width, firstItemId]);
 
   return () => {
     const list = listRef.current;
-    if (!list || anchoredWidth.current !== width) return;
-    const index = list.getFirstVisibleIndex();
+    if (!list || isRestoring.current) return;
     const offset = list.getAbsoluteLastScrollOffset() - list.getFirstItemOffset();
-    anchor.current = offset > 0 ? { index, offsetInItem: offset - (list.getLayout(index)?.y ?? 0) } : undefined;
+    const index = list.getFirstVisibleIndex();
+    const item = offset > 0 ? items[index] : undefined;
+    anchor.current = item && { id: item.id, offsetInItem: offset - (list.getLayout(index)?.y ?? 0) };
   };
 }

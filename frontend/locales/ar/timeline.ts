@@ -21,7 +21,7 @@ export const timeline = {
   commentOptions: 'خيارات تعليق {{name}}',
   report: 'إبلاغ',
   blockAuthor: 'حظر {{name}}',
-  hiddenPost: 'مخفي عن الآخرين بعد بلاغ',
+  hiddenPost: 'مخفي عن بقية الطلاب',
   deletePost: {
     title: 'حذف هذا المنشور؟',
     message: 'ستُحذف معه تعليقاته وأصواته وصوره، ولا يمكن التراجع.',

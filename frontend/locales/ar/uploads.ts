@@ -7,7 +7,7 @@ export const uploads = {
   retryPhoto: 'إعادة رفع الصورة {{position}}',
   uploadingPhoto: 'جارٍ رفع الصورة {{position}}',
   uploading: 'جارٍ الرفع. يمكنك متابعة الكتابة.',
-  failed: '{{reason}} أعد رفع الصورة أو أزلها للمتابعة.',
+  failed: '{{reason}} للمتابعة من دون هذه الصورة، أزلها.',
   accessDenied: 'لا يستطيع زميل فتح صورك. يمكنك المتابعة من دونها، أو السماح بالوصول من الإعدادات.',
   openSettings: 'افتح الإعدادات',
   errors: {

@@ -21,7 +21,7 @@ export const timeline = {
   commentOptions: 'Options for the comment by {{name}}',
   report: 'Report',
   blockAuthor: 'Block {{name}}',
-  hiddenPost: 'Hidden from others after a report',
+  hiddenPost: 'Hidden from other students',
   deletePost: {
     title: 'Delete this post?',
     message: "Its comments, votes and photos go with it. This can't be undone.",

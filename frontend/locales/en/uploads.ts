@@ -7,7 +7,7 @@ export const uploads = {
   retryPhoto: 'Upload photo {{position}} again',
   uploadingPhoto: 'Uploading photo {{position}}',
   uploading: 'Uploading. You can keep writing.',
-  failed: '{{reason}} Retry or remove the photo to continue.',
+  failed: '{{reason}} To go on without that photo, remove it.',
   accessDenied: "Zameel can't open your photos. You can carry on without them, or allow access in Settings.",
   openSettings: 'Open Settings',
   errors: {

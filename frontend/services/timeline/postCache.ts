@@ -27,14 +27,16 @@ export function findListedPost(id: string): Post | undefined {
 
 /** Changes cached data without making it look fresh. An update that returns undefined changes nothing. */
 function editCachedData<Data>(queryKey: QueryKey, update: (data: Data) => Data | undefined): void {
-  for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
-    const applyUpdate = (): void => {
-      const { data, dataUpdatedAt } = query.state;
-      if (data) queryClient.setQueryData(query.queryKey, update(data as Data), { updatedAt: dataUpdatedAt });
-    };
-    applyUpdate();
-    // A fetch in flight ends by writing the pages that it started from, which would undo the update.
-    if (query.state.fetchStatus === 'fetching') query.promise?.then(applyUpdate, () => undefined);
+  for (const { queryKey: exactKey, state } of queryClient.getQueryCache().findAll({ queryKey })) {
+    if (state.data) queryClient.setQueryData(exactKey, update(state.data as Data), { updatedAt: state.dataUpdatedAt });
+  }
+}
+
+/** Applies an idempotent edit now, and again after each fetch in flight, whose older data would undo it. */
+function applyAcrossFetches(queryKey: QueryKey, applyEdit: () => void): void {
+  applyEdit();
+  for (const query of queryClient.getQueryCache().findAll({ queryKey, fetchStatus: 'fetching' })) {
+    query.promise?.then(applyEdit, () => undefined);
   }
 }
 
@@ -49,31 +51,37 @@ function editListedPost(id: string, replace: (post: Post) => Post[]): void {
   });
 }
 
-/** Copies the server's version of a post into the lists. Every other post keeps its identity. */
+/** Changes every cached copy of one post. The other posts keep their identity, so their rows do not re-render. */
+function editPost(id: string, update: (post: Post) => Post): void {
+  applyAcrossFetches(postKeys.all, () => {
+    editListedPost(id, (post) => [update(post)]);
+    editCachedData(postKeys.detail(id), update);
+  });
+}
+
+export function storePost(post: Post): void {
+  editPost(post.id, (cached) => mergePollState(post, cached));
+}
+
+export function storePollUpdate(update: Schemas['PollUpdate']): void {
+  editPost(update.postId, (cached) => mergePollState(cached, update));
+}
+
 export function storeListedPost(post: Post): void {
   editListedPost(post.id, (cached) => [mergePollState(post, cached)]);
 }
 
-export function storePost(post: Post): void {
-  storeListedPost(post);
-  editCachedData<Post>(postKeys.detail(post.id), (cached) => mergePollState(post, cached));
-}
-
-export function storePollUpdate(update: Schemas['PollUpdate']): void {
-  editListedPost(update.postId, (cached) => [mergePollState(cached, update)]);
-  editCachedData<Post>(postKeys.detail(update.postId), (cached) => mergePollState(cached, update));
+export function removeListedPost(id: string): void {
+  applyAcrossFetches(postKeys.lists, () => editListedPost(id, () => []));
 }
 
 export function prependPost(post: Post): void {
-  for (const queryKey of [postKeys.timeline(null), postKeys.timeline(post.universityId), postKeys.mine]) {
-    editCachedData<PostPages>(queryKey, (data) => {
-      if (findInPages(data, post.id)) return undefined;
-      const pages = data.pages.map((page, index) => (index === 0 ? { ...page, items: [post, ...page.items] } : page));
-      return { ...data, pages };
-    });
+  function prependToPages(data: PostPages): PostPages | undefined {
+    if (findInPages(data, post.id)) return undefined;
+    const pages = data.pages.map((page, index) => (index === 0 ? { ...page, items: [post, ...page.items] } : page));
+    return { ...data, pages };
   }
-}
-
-export function removeListedPost(id: string): void {
-  editListedPost(id, () => []);
+  for (const queryKey of [postKeys.timeline(null), postKeys.timeline(post.universityId), postKeys.mine]) {
+    applyAcrossFetches(queryKey, () => editCachedData(queryKey, prependToPages));
+  }
 }

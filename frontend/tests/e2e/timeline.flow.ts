@@ -13,8 +13,22 @@ function getTopPostText(page: Page) {
       const { top, bottom } = article.getBoundingClientRect();
       return top <= 100 && bottom > 100;
     });
-    return topPost?.textContent;
+    return topPost?.querySelectorAll('button')[1]?.textContent;
   });
+}
+
+/** Scrolls a post from further down to the top of the list, and returns its text. */
+async function scrollToLaterPost(page: Page) {
+  await page.getByRole('article').first().hover();
+  await page.mouse.wheel(0, 2500);
+  await expect(page.getByRole('radio', { name: 'All campuses' })).not.toBeInViewport();
+  const text = await page.getByRole('article').evaluateAll((articles) => {
+    const article = articles.find((candidate) => candidate.getBoundingClientRect().top > 100)!;
+    article.scrollIntoView();
+    return article.querySelectorAll('button')[1]?.textContent;
+  });
+  await expect.poll(() => getTopPostText(page)).toBe(text);
+  return text;
 }
 
 test('a changed vote counts once, and a closed poll takes no votes', async ({ openApp }) => {
@@ -109,15 +123,7 @@ test("a guest's vote is cast after sign-in", async ({ openApp }) => {
 
 test('unfolding and folding keep the scroll position', async ({ openApp }) => {
   const page = await openApp('/', await signInAs('layla'));
-  await page.getByRole('article').first().hover();
-  await page.mouse.wheel(0, 2500);
-  await expect(page.getByRole('radio', { name: 'All campuses' })).not.toBeInViewport();
-  const anchorText = await page.getByRole('article').evaluateAll(async (articles) => {
-    const anchor = articles.find((article) => article.getBoundingClientRect().top > 100)!;
-    anchor.scrollIntoView();
-    return anchor.textContent;
-  });
-  await expect.poll(() => getTopPostText(page)).toBe(anchorText);
+  const anchorText = await scrollToLaterPost(page);
 
   await page.setViewportSize({ width: 840, height: 844 });
   await expect(findText(page, 'Your GPA')).toBeVisible();
@@ -125,5 +131,19 @@ test('unfolding and folding keep the scroll position', async ({ openApp }) => {
 
   await page.setViewportSize({ width: 390, height: 844 });
   await expect(findText(page, 'Your GPA')).toBeHidden();
+  await expect.poll(() => getTopPostText(page)).toBe(anchorText);
+});
+
+test('posts that arrive in the background keep the scroll position', async ({ openApp }) => {
+  const student = await createStudent();
+  const page = await openApp('/', student);
+  const anchorText = await scrollToLaterPost(page);
+  await page.context().setOffline(true);
+  await page.getByText("You're offline").waitFor();
+  const newPoll = await createPoll(student);
+
+  await page.context().setOffline(false);
+
+  await page.waitForFunction((id) => localStorage.getItem('query-cache:v1')?.includes(id), newPoll.id);
   await expect.poll(() => getTopPostText(page)).toBe(anchorText);
 });

@@ -13,6 +13,7 @@ import { SegmentedControl } from '../../../components/ui/SegmentedControl';
 import { FormTextField } from '../../../components/ui/TextField';
 import { PhotoField } from '../../../components/uploads/PhotoField';
 import { useIsReadOnly } from '../../../hooks/account/useIsReadOnly';
+import { useAlertPermissionPrompt } from '../../../hooks/notifications/useAlertPermissionPrompt';
 import { emptyPostForm, postFormSchema, postLimits } from '../../../hooks/timeline/postFormSchema';
 import { usePhotoUploads } from '../../../hooks/uploads/usePhotoUploads';
 import { useDraftForm } from '../../../hooks/useDraftForm';
@@ -24,6 +25,7 @@ export function ComposerScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isReadOnly = useIsReadOnly();
+  const askForAlertPermission = useAlertPermissionPrompt();
   const { form, submit, discardDraft } = useDraftForm({
     draftName: 'post',
     schema: postFormSchema,
@@ -31,7 +33,9 @@ export function ComposerScreen(): ReactElement {
     onSubmit: async (request, idempotencyKey) => {
       const post = await publishPost(request, idempotencyKey);
       showToast({ message: t('timeline.composer.published'), tone: 'success' });
+      if (!navigation.isFocused()) return;
       navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Home', params: { publishedPostId: post.id } }));
+      askForAlertPermission();
     },
   });
   const { control } = form;
@@ -84,7 +88,7 @@ export function ComposerScreen(): ReactElement {
         placeholder={t(`timeline.composer.placeholders.${type}`)}
         characterLimit={postLimits.text.maxLength}
       />
-      {type === 'poll' && <PollFields control={control} />}
+      {type === 'poll' && <PollFields form={form} />}
       {!hasPhotos && (
         <FormTextField
           control={control}

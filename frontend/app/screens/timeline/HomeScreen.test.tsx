@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { Schemas } from '../../../services/api/types';
 import { getDevice } from '../../../services/device';
+import { queryClient } from '../../../services/queryClient';
 import { buildOptions, buildPoll, buildPost } from '../../../tests/buildPost';
 import { emitServerEvent } from '../../../tests/fakeSocket';
 import { buildUser, getCurrentRoute, renderApp, server, setOffline } from '../../../tests/renderApp';
@@ -98,6 +99,21 @@ test('a poll:update event changes the counts', async () => {
   emitServerEvent('poll:update', { postId: 'post-1', pollOptions: buildOptions(1, 3, 0), pollRevision: 4 });
 
   expect(await screen.findByRole('radio', { name: 'Lounge, 75%' })).toBeOnTheScreen();
+});
+
+test('a like survives a refetch that started before it', async () => {
+  server.onPut('/posts/post-1/like').reply(200, buildPost({ isLiked: true, likeCount: 4 }));
+  await openHome([buildPost()]);
+  let sendStaleResponse!: (response: [number, object]) => void;
+  server.onGet('/posts').reply(() => new Promise((resolve) => (sendStaleResponse = resolve)));
+  emitServerEvent('resync', {});
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Like, 3' }));
+  await waitFor(() => expect(queryClient.getMutationCache().getAll()[0]?.state.status).toBe('success'));
+
+  sendStaleResponse([200, { items: [buildPost(), buildPost({ id: 'post-2', text: 'Another row', likeCount: 0 })] }]);
+
+  await screen.findByText('Another row');
+  expect(screen.getByRole('checkbox', { name: 'Like, 4' })).toBeChecked();
 });
 
 test('a guest who votes is asked to sign in', async () => {

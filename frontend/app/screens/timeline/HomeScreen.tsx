@@ -1,6 +1,5 @@
-import { type StaticScreenProps, useScrollToTop } from '@react-navigation/native';
-import type { FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { GpaStrip } from '../../../components/gpa/GpaStrip';
@@ -9,8 +8,8 @@ import { HomeSidePanel } from '../../../components/timeline/HomeSidePanel';
 import { PostList } from '../../../components/timeline/PostList';
 import { Screen } from '../../../components/ui/Screen';
 import { SegmentedControl } from '../../../components/ui/SegmentedControl';
+import { StatusLabel } from '../../../components/ui/StatusLabel';
 import { useTimeline } from '../../../hooks/timeline/usePostQueries';
-import type { Schemas } from '../../../services/api/types';
 import { useUser } from '../../../stores/session';
 
 const MAX_ONE_COLUMN_WIDTH = 600;
@@ -23,13 +22,6 @@ export function HomeScreen({ route }: StaticScreenProps<{ publishedPostId?: stri
   const [scope, setScope] = useState<(typeof SCOPES)[number]>('university');
   const universityId = scope === 'university' ? ownUniversityId : null;
   const posts = useTimeline(universityId);
-
-  const listRef = useRef<FlashListRef<Schemas['Post']>>(null);
-  useScrollToTop(listRef);
-  const publishedPostId = route.params?.publishedPostId;
-  useEffect(() => {
-    if (publishedPostId) listRef.current?.scrollToTop();
-  }, [publishedPostId]);
 
   const listHeader = (
     <View className={`gap-3.5 pt-1 ${hasTwoColumns && !ownUniversityId ? '' : 'pb-3.5'}`}>
@@ -46,13 +38,19 @@ export function HomeScreen({ route }: StaticScreenProps<{ publishedPostId?: stri
   );
 
   // The list keeps its position in the tree in both layouts, so that a fold does not remount it.
+  // Publishing does remount it, which scrolls to the new post.
   return (
     <Screen isWide header={<HomeHeader />} savedAt={posts.dataUpdatedAt}>
       <View className="flex-1 flex-row">
         <PostList
-          listRef={listRef}
+          key={route.params?.publishedPostId}
           query={posts}
           header={listHeader}
+          footer={
+            <View className="items-center pt-6">
+              <StatusLabel icon="checkmark-circle-outline" label={t('timeline.caughtUp')} />
+            </View>
+          }
           emptyText={{ title: t('timeline.empty') }}
           showsUniversity={universityId === null}
         />

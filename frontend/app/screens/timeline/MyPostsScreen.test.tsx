@@ -7,5 +7,5 @@ test('a hidden post is marked for its author', async () => {
 
   await renderApp('MyPosts', { user: buildUser() });
 
-  expect(await screen.findByText(/Hidden from others/)).toBeOnTheScreen();
+  expect(await screen.findByText('Hidden from other students')).toBeOnTheScreen();
 });

@@ -16,6 +16,9 @@ type TrendChartProps = {
   height?: number;
 };
 
+/** The library's own side padding, which the chart gives back to its card. */
+const CHART_INSET = 10;
+
 /** A line chart whose time axis runs from the left in both languages. It draws nothing without points. */
 export function TrendChart({ points, domain, description, height = 150 }: TrendChartProps): ReactElement | null {
   const { colors } = useTheme();
@@ -28,7 +31,7 @@ export function TrendChart({ points, domain, description, height = 150 }: TrendC
       accessible
       role="img"
       aria-label={description}
-      style={{ height, direction: 'ltr' }}
+      style={{ height, direction: 'ltr', marginHorizontal: -CHART_INSET }}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
       <View aria-hidden className="absolute" style={{ pointerEvents: 'none' }}>

@@ -9,7 +9,7 @@ import (
 
 const (
 	maxCorrectionCount = 48
-	maxCorrectedWords  = 5
+	maxCorrectedWords  = 6
 )
 
 // correction is the start of a query, with each word replaced by a similar indexed word.
@@ -18,9 +18,10 @@ type correction struct {
 	similarity float64
 }
 
-// listCorrectionTerms returns the name terms of the most likely corrections of the whole query.
-// They find a misspelt name whose words are all common, which a capped list by word could omit.
-func (parsed query) listCorrectionTerms() []string {
+// listCorrectionTerms returns the name terms of the most likely corrections of the query without
+// its words [omitStart, omitEnd). They find a misspelt name whose words are all common, which a capped
+// list by word could omit.
+func (parsed query) listCorrectionTerms(omitStart, omitEnd int) []string {
 	if len(parsed.words) > maxCorrectedWords {
 		return nil
 	}
@@ -33,7 +34,7 @@ func (parsed query) listCorrectionTerms() []string {
 				corrections = append(corrections, segment.extendCorrections(correctionsByEnd[segment.start])...)
 			}
 		}
-		if parsed.words[end-1].IsOptional() {
+		if parsed.words[end-1].IsOptional() || end > omitStart && end <= omitEnd {
 			corrections = slices.Clone(correctionsByEnd[end-1])
 		}
 		slices.SortStableFunc(corrections, func(left, right correction) int { return cmp.Compare(right.similarity, left.similarity) })
@@ -50,7 +51,8 @@ func (parsed query) listCorrectionTerms() []string {
 
 func (segment *segment) extendCorrections(corrections []correction) []correction {
 	var extended []correction
-	for wordRank, word := range segment.listSimilarWords() {
+	words := segment.listSimilarWords()
+	for wordRank, word := range words[:min(len(words), maxCorrectionCount)] {
 		// Both lists are sorted, so a pair whose ranks multiply to more than the limit cannot be among the best.
 		for _, start := range corrections[:min(len(corrections), maxCorrectionCount/(wordRank+1))] {
 			extended = append(extended, correction{start.text + " " + word, start.similarity * segment.similarities[word]})

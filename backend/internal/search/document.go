@@ -43,6 +43,9 @@ func buildDocument(entryType api.EntryType, entry source) document {
 	if result.isRegional {
 		result.terms = append(result.terms, regionalTerm)
 	}
+	if hashText(entry.ID)%sampleRatio == 0 {
+		result.terms = append(result.terms, sampleTerm)
+	}
 	for _, name := range append([]string{entry.Code, entry.Name, entry.NameAr}, entry.Aliases...) {
 		result.addName(name)
 	}

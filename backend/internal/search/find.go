@@ -2,6 +2,7 @@ package search
 
 import (
 	"slices"
+	"strconv"
 
 	"gorm.io/gorm"
 
@@ -9,10 +10,8 @@ import (
 )
 
 const (
-	// maxCandidatesPerMatch bounds the work for a common name.
-	maxCandidatesPerMatch = 200
-	// sufficientCandidateCount is the number of closer matches that makes looser ones unnecessary.
-	sufficientCandidateCount = 60
+	// maxCandidatesPerStep bounds the work for a common name.
+	maxCandidatesPerStep = 120
 	// minConfidentScore is the score below which the best result is probably not the intended entry.
 	minConfidentScore = 0.8
 )
@@ -26,7 +25,7 @@ func findMatches(db *gorm.DB, text string, scope scope) ([]rank, error) {
 	if err := parsed.expandSegments(db); err != nil {
 		return nil, err
 	}
-	candidates, err := findCandidates(db, planSearch(parsed, scope), scope)
+	candidates, err := findCandidates(db, planSearch(parsed, scope), scope.listPreferences(), scope)
 	if err != nil {
 		return nil, err
 	}
@@ -36,7 +35,7 @@ func findMatches(db *gorm.DB, text string, scope scope) ([]rank, error) {
 		return ranks, nil
 	}
 
-	partialCandidates, err := findCandidates(db, planPartialSearch(parsed, scope), scope)
+	partialCandidates, err := findCandidates(db, planPartialSearch(parsed, scope), scope.listPartialPreferences(), scope)
 	for _, partial := range partialCandidates {
 		if !slices.ContainsFunc(candidates, func(other candidate) bool { return other.ID == partial.ID }) {
 			candidates = append(candidates, partial)
@@ -47,14 +46,36 @@ func findMatches(db *gorm.DB, text string, scope scope) ([]rank, error) {
 
 // listEntries returns the entries that pass the filters of scope, nearest and most reviewed first.
 func listEntries(db *gorm.DB, scope scope) ([]rank, error) {
-	candidates, err := findCandidates(db, planListing(scope), scope)
+	candidates, err := findCandidates(db, planListing(scope), scope.listPreferences(), scope)
 	return rankCandidates(candidates, scope, func(string) match { return match{similarity: 1} }), err
 }
 
-func findCandidates(db *gorm.DB, plan plan, scope scope) ([]candidate, error) {
+func findCandidates(db *gorm.DB, steps []step, preferences model.StringArray, scope scope) ([]candidate, error) {
+	var matches, broadFlags, skipCounts model.StringArray
+	for _, step := range steps {
+		if step.match == "" {
+			continue
+		}
+		matches = append(matches, requireAll(step.match, scope.buildFilter()))
+		broadFlags, skipCounts = append(broadFlags, strconv.FormatBool(step.isBroad)), append(skipCounts, strconv.Itoa(step.skipCount))
+	}
+	rows, err := db.Raw(`
+		SELECT * FROM find_search_candidates(
+			?::text[]::tsquery[], ?::boolean[], ?::int[], ?::text[]::tsquery[], ROW(?::text, ?::uuid, ?::text, ?::text), ?)`,
+		matches, broadFlags, skipCounts, preferences,
+		scope.entryType, scope.viewerID, scope.homeUniversityID, scope.homeCountryCode, maxCandidatesPerStep).Rows()
+	if err != nil {
+		return nil, err
+	}
+	defer rows.Close()
+	// GORM's scanning by reflection would take longer than ranking these rows.
 	var candidates []candidate
-	err := db.Raw("SELECT * FROM find_search_candidates(?::text[]::tsquery[], ?, ?::text[]::tsquery[], ?, ?, ?, ?)",
-		model.StringArray(plan.matches), plan.requiredCount, model.StringArray(scope.listPreferences()),
-		scope.entryType, scope.viewerID, maxCandidatesPerMatch, sufficientCandidateCount).Scan(&candidates).Error
-	return candidates, err
+	for rows.Next() {
+		var row candidate
+		if err := rows.Scan(&row.ID, &row.UniversityID, &row.CountryCode, &row.IsRegional, &row.Names, &row.ReviewCount); err != nil {
+			return nil, err
+		}
+		candidates = append(candidates, row)
+	}
+	return candidates, rows.Err()
 }

@@ -1,116 +1,97 @@
 package search
 
 import (
-	"cmp"
+	"math"
 	"slices"
-	"strings"
-	"unicode/utf8"
+
+	"zameel/internal/pagetoken"
 )
 
 const (
-	maxSimilarWords = 48
 	// The best corrections run first and alone, so that less likely ones cannot fill the candidate list.
 	bestCorrectionCount = 6
+
+	// These are values of step.skipCount.
+	neverSkip        = math.MaxInt32
+	skipAfterPages   = 3 * pagetoken.PageSize
+	skipAfterOnePage = pagetoken.PageSize + 1
 )
 
-// plan holds the arguments of the SQL function find_search_candidates, in tsquery syntax.
-type plan struct {
-	matches       []string
-	requiredCount int
+// step is one index scan of the SQL function find_search_candidates.
+type step struct {
+	// match is in tsquery syntax, or empty when no entry can match.
+	match string
+	// isBroad is true when match may hold for a large share of all entries.
+	isBroad bool
+	// skipCount is the number of entries from earlier steps that makes this one unnecessary.
+	skipCount int
 }
 
-// planListing is the plan for an empty query.
-func planListing(scope scope) plan {
-	filter := requireAll(scope.buildFilter(), requireAnyTerm(scope.listTypeTerms()))
-	return plan{matches: []string{filter}}
-}
-
-// planSearch orders the conditions from the closest match to the loosest.
-func planSearch(parsed query, scope scope) plan {
-	literal := parsed.requireWords(listLiteralTerms)
-	similar := parsed.requireWords(listSimilarTerms)
-	matches := []string{requireAnyTerm([]string{buildLettersTerm(parsed.folded), buildNameTerm(parsed.words)})}
-	if universityID := cmp.Or(scope.universityID, scope.homeUniversityID); universityID != "" {
-		atUniversity := quoteTerm(buildUniversityTerm(universityID))
-		matches = append(matches, requireAll(literal, atUniversity), requireAll(similar, atUniversity))
+// planListing returns the steps for an empty query.
+func planListing(scope scope) []step {
+	var steps []step
+	if atUniversity := scope.buildUniversityCondition(); atUniversity != "" {
+		steps = append(steps, step{atUniversity, false, neverSkip})
 	}
-	requiredCount := len(matches)
 	if scope.universityID == "" {
-		corrections := parsed.listCorrectionTerms()
-		bestCount := min(len(corrections), bestCorrectionCount)
-		matches = append(matches, literal)
-		for _, terms := range [][]string{corrections[:bestCount], corrections[bestCount:]} {
-			if len(terms) > 0 {
-				matches = append(matches, requireAnyTerm(terms))
-			}
-		}
-		matches = append(matches, similar)
+		steps = append(steps, step{requireAnyTerm(scope.listTypeTerms()), true, neverSkip})
 	}
-	return plan{matches: scope.applyFilter(matches), requiredCount: requiredCount}
+	return steps
 }
 
-// planPartialSearch finds names that lack one word of the query, or all of its middle words.
-func planPartialSearch(parsed query, scope scope) plan {
-	conditions := parsed.listWordConditions(listSimilarTerms)
-	var matches []string
-	for index := range conditions {
-		matches = append(matches, requireAll(slices.Concat(conditions[:index], conditions[index+1:])...))
+// planSearch returns the steps from the closest match to the loosest.
+func planSearch(parsed query, scope scope) []step {
+	literal, similar := parsed.requireWords(listLiteralTerms, 0, 0), parsed.requireWords(listSimilarTerms, 0, 0)
+	wordCount, atUniversity := parsed.countRequiredWords(), scope.buildUniversityCondition()
+	steps := []step{{requireAnyTerm([]string{buildLettersTerm(parsed.folded), buildNameTerm(parsed.words)}), false, neverSkip}}
+	if atUniversity != "" && literal != "" {
+		steps = append(steps, step{requireAll(literal, atUniversity), false, neverSkip})
 	}
-	if len(conditions) > 3 {
-		matches = append(matches, requireAll(conditions[0], conditions[len(conditions)-1]))
+	if scope.universityID == "" {
+		steps = append(steps, step{literal, wordCount <= 2, skipAfterPages})
 	}
-	return plan{matches: scope.applyFilter(matches), requiredCount: len(matches)}
-}
-
-func (parsed query) requireWords(listTerms func(*segment) []string) string {
-	return requireAll(parsed.listWordConditions(listTerms)...)
-}
-
-// listWordConditions returns one condition for each required word: any term of a segment that includes it.
-func (parsed query) listWordConditions(listTerms func(*segment) []string) []string {
-	termsByWord := make([][]string, len(parsed.words))
-	for _, segment := range parsed.segments {
-		terms := listTerms(segment)
-		for index := segment.start; index < segment.end; index++ {
-			termsByWord[index] = append(termsByWord[index], terms...)
+	if atUniversity != "" && similar != "" {
+		steps = append(steps, step{requireAll(similar, atUniversity), false, neverSkip})
+	}
+	corrections := parsed.listCorrectionTerms(0, 0)
+	bestCount := min(len(corrections), bestCorrectionCount)
+	for _, terms := range [][]string{corrections[:bestCount], corrections[bestCount:]} {
+		if len(terms) > 0 {
+			steps = append(steps, step{requireAnyTerm(terms), false, skipAfterPages})
 		}
 	}
-	var conditions []string
-	for index, terms := range termsByWord {
-		if parsed.isRequired[index] {
-			slices.Sort(terms)
-			conditions = append(conditions, requireAnyTerm(slices.Compact(terms)))
-		}
+	if scope.universityID == "" {
+		steps = append(steps, step{similar, wordCount == 1, skipAfterOnePage})
 	}
-	return conditions
+	return steps
 }
 
-// listLiteralTerms matches the words that start with the segment.
-func listLiteralTerms(segment *segment) []string {
-	terms := slices.Clone(segment.completions)
-	for _, form := range segment.forms {
-		if utf8.RuneCountInString(form) <= maxIndexedPrefix {
-			form = buildPrefixTerm(form)
-		}
-		terms = append(terms, form)
+// planPartialSearch returns the steps that find names that lack one word of the query, or all of its middle words.
+func planPartialSearch(parsed query, scope scope) []step {
+	wordCount := parsed.countRequiredWords()
+	var corrections []string
+	var looseSteps []step
+	// Each word of a two-word query is worth a scan, since either may be the rare one.
+	skipCount := skipAfterOnePage
+	if wordCount == 2 {
+		skipCount = neverSkip
 	}
-	return terms
-}
-
-func listSimilarTerms(segment *segment) []string {
-	return append(listLiteralTerms(segment), segment.listSimilarWords()...)
-}
-
-// listSimilarWords returns the indexed words that the segment may be a spelling of, most similar first.
-func (segment *segment) listSimilarWords() []string {
-	var words []string
-	for word, similarity := range segment.similarities {
-		if similarity >= segment.getMinSimilarity() {
-			words = append(words, word)
+	addOmission := func(start, end int) {
+		terms := parsed.listCorrectionTerms(start, end)
+		corrections = append(corrections, terms[:min(len(terms), bestCorrectionCount)]...)
+		isBroad := wordCount-(end-start) <= 2 && scope.universityID == ""
+		looseSteps = append(looseSteps, step{parsed.requireWords(listSimilarTerms, start, end), isBroad, skipCount})
+	}
+	for index, isRequired := range parsed.isRequired {
+		if isRequired {
+			addOmission(index, index+1)
 		}
 	}
-	slices.SortFunc(words, func(left, right string) int {
-		return cmp.Or(cmp.Compare(segment.similarities[right], segment.similarities[left]), strings.Compare(left, right))
-	})
-	return words[:min(len(words), maxSimilarWords)]
+	if wordCount > 3 {
+		addOmission(slices.Index(parsed.isRequired, true)+1, len(parsed.words)-1)
+	}
+	if len(corrections) == 0 {
+		return looseSteps
+	}
+	return append([]step{{requireAnyTerm(corrections), false, neverSkip}}, looseSteps...)
 }

@@ -1,6 +1,10 @@
 package search
 
-import "zameel/api"
+import (
+	"cmp"
+
+	"zameel/api"
+)
 
 // reviewThresholds matches the SQL function build_review_terms.
 var reviewThresholds = []int{125, 25, 5, 1}
@@ -31,12 +35,12 @@ func (scope scope) buildFilter() string {
 	return requireAll(conditions...)
 }
 
-func (scope scope) applyFilter(matches []string) []string {
-	filtered := make([]string, len(matches))
-	for index, match := range matches {
-		filtered[index] = requireAll(match, scope.buildFilter())
+// buildUniversityCondition matches the entries of the filter's university, or else of the viewer's.
+func (scope scope) buildUniversityCondition() string {
+	if universityID := cmp.Or(scope.universityID, scope.homeUniversityID); universityID != "" {
+		return quoteTerm(buildUniversityTerm(universityID))
 	}
-	return filtered
+	return ""
 }
 
 func (scope scope) listTypeTerms() []string {
@@ -46,26 +50,30 @@ func (scope scope) listTypeTerms() []string {
 	return []string{buildTypeTerm(api.EntryTypeUniversity), buildTypeTerm(api.EntryTypeProfessor), buildTypeTerm(api.EntryTypeCourse)}
 }
 
-// listPreferences returns the conditions that choose among too many matches, in the order of the ranking.
+// listPreferences returns the conditions that choose among the entries of a common match, in the order of the ranking.
 func (scope scope) listPreferences() []string {
 	var preferences []string
-	addByReviewCount := func(location string) {
+	addByReviewCount := func(country string) {
 		for _, threshold := range reviewThresholds {
-			preferences = append(preferences, requireAll(location, quoteTerm(buildReviewTerm(threshold))))
-		}
-		if location != "" {
-			preferences = append(preferences, location)
+			preferences = append(preferences, requireAll(country, quoteTerm(buildReviewTerm(threshold))))
 		}
 	}
-	if scope.homeUniversityID != "" {
-		addByReviewCount(quoteTerm(buildUniversityTerm(scope.homeUniversityID)))
-		if scope.countryCode == "" {
-			addByReviewCount(quoteTerm(buildCountryTerm(scope.homeCountryCode)))
-		}
+	if scope.homeCountryCode != "" && scope.countryCode == "" {
+		country := quoteTerm(buildCountryTerm(scope.homeCountryCode))
+		addByReviewCount(country)
+		preferences = append(preferences, requireAll(country, quoteTerm(sampleTerm)), country)
 	}
 	addByReviewCount("")
 	if scope.entryType == "" || scope.entryType == api.EntryTypeUniversity {
 		preferences = append(preferences, quoteTerm(regionalTerm))
 	}
 	return preferences
+}
+
+// listPartialPreferences omits review counts, which say nothing about the word that a partial search ignores.
+func (scope scope) listPartialPreferences() []string {
+	if scope.homeUniversityID == "" {
+		return nil
+	}
+	return []string{scope.buildUniversityCondition()}
 }

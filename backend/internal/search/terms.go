@@ -16,8 +16,13 @@ import (
 // maxIndexedPrefix is the length of the longest prefix term. A longer prefix is expanded through search_words.
 const maxIndexedPrefix = 4
 
-// regionalTerm marks a university that has an Arabic name.
-const regionalTerm = "#regional"
+const (
+	// regionalTerm marks a university that has an Arabic name.
+	regionalTerm = "#regional"
+	// sampleTerm marks one entry in sampleRatio, for the SQL function find_search_candidates.
+	sampleTerm  = "#sample"
+	sampleRatio = 32
+)
 
 func buildTypeTerm(entryType api.EntryType) string { return "#" + string(entryType) }
 
@@ -53,9 +58,13 @@ func buildNameTerm(words []textnorm.Word) string {
 
 // buildHashTerm keeps the index small. A collision only adds a candidate, which ranking then drops.
 func buildHashTerm(text string) string {
+	return "=" + strconv.FormatUint(uint64(hashText(text)), 36)
+}
+
+func hashText(text string) uint32 {
 	hash := fnv.New32a()
 	hash.Write([]byte(text))
-	return "=" + strconv.FormatUint(uint64(hash.Sum32()), 36)
+	return hash.Sum32()
 }
 
 // listWordKeys returns the keys under which search_words finds the words that are similar to spelling.

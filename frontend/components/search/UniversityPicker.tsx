@@ -1,10 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getLocalizedName } from '../../locales/format';
-import { Field } from '../ui/Field';
-import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import { PickerField } from '../ui/PickerField';
 import { type ChosenUniversity, UniversitySheet } from './UniversitySheet';
 
 type UniversityPickerProps = {
@@ -20,22 +17,16 @@ type UniversityPickerProps = {
 export function UniversityPicker({ label, value, onChange, error, canSuggest }: UniversityPickerProps): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const valueText = value ? getLocalizedName(value) : t('search.picker.title');
   return (
     <>
-      <Field label={label} error={error}>
-        <Touchable
-          aria-label={`${label}, ${valueText}`}
-          onPress={() => setIsOpen(true)}
-          className={`min-h-12 flex-row items-center gap-2.5 rounded-input border bg-surface px-4 py-2 ${error ? 'border-danger' : 'border-surface'}`}
-        >
-          <Icon name="school-outline" tone={value ? 'link' : 'muted'} />
-          <Text tone={value ? 'foreground' : 'muted'} numberOfLines={2} className="flex-1">
-            {valueText}
-          </Text>
-          <Icon name="chevron-down" size={16} tone="muted" />
-        </Touchable>
-      </Field>
+      <PickerField
+        label={label}
+        icon="school-outline"
+        value={value ? getLocalizedName(value) : undefined}
+        placeholder={t('search.picker.title')}
+        error={error}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <UniversitySheet
           selectedId={value?.id}

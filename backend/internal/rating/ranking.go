@@ -65,7 +65,7 @@ func (service *Service) ListRanking(
 		page.Items[index] = row.toSummary()
 	}
 	if err == nil && after == nil {
-		page.Departments, err = listDepartments(db, universityID, entryType)
+		page.Departments, err = ListDepartments(db, universityID, entryType)
 	}
 	return page, err
 }
@@ -89,8 +89,8 @@ func selectRanked(db *gorm.DB, universityID string, entryType api.EntryType, par
 	}
 }
 
-// listDepartments does one index lookup for each department, where DISTINCT would read every entry.
-func listDepartments(db *gorm.DB, universityID string, entryType api.EntryType) (*[]string, error) {
+// ListDepartments does one index lookup for each department, where DISTINCT would read every entry.
+func ListDepartments(db *gorm.DB, universityID string, entryType api.EntryType) (*[]string, error) {
 	departments := []string{}
 	err := db.Raw(`
 		WITH RECURSIVE departments (name) AS (

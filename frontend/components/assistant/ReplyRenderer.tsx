@@ -36,6 +36,11 @@ export class ReplyRenderer extends Renderer {
     return this.text(content, style);
   }
 
+  /** Long lines wrap, because a horizontal scroll view would start at their end in a right-to-left layout. */
+  override code(code: string, _language?: string, boxStyle?: ViewStyle, style?: TextStyle): ReactNode {
+    return super.paragraph([super.text(code, style)], boxStyle);
+  }
+
   override codespan(code: string, style?: TextStyle): ReactNode {
     return super.codespan(LEFT_TO_RIGHT_ISOLATE + code + POP_ISOLATE, style);
   }

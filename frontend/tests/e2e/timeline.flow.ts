@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { callApi, createStudent, signInAs } from './support/accounts';
 import { expect, findText, pressButton, signInWithCode, test } from './support/fixtures';
-import { createPoll, createPost, drawCameraPhoto, pickPhotos } from './support/posts';
+import { createPoll, createPost, drawCameraPhoto, findDemoPostPath, pickPhotos } from './support/posts';
 
 const findPost = (page: Page, text: string) => page.getByRole('article').filter({ hasText: text });
 
@@ -119,6 +119,30 @@ test("a guest's vote is cast after sign-in", async ({ openApp }) => {
   await signInWithCode(page, student.user.email);
 
   await expect(page.getByRole('radio', { name: 'Lounge, 100%' })).toBeChecked();
+});
+
+test('scrolling loads older pages until the first post', async ({ openApp }) => {
+  const page = await openApp('/');
+  await page.getByRole('article').first().hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 5000);
+    await expect(findText(page, "You're all caught up")).toBeInViewport({ timeout: 500 });
+  }).toPass();
+
+  await expect(findPost(page, 'Welcome to the new students!')).toBeInViewport();
+});
+
+test('a swipe in the image viewer shows the next photo', async ({ openApp }) => {
+  const page = await openApp(await findDemoPostPath('Astronomy club'));
+  await pressButton(page, 'Photo 1 of 2');
+  await page.getByRole('img', { name: 'Photo 1 of 2' }).hover();
+
+  await page.mouse.down();
+  await page.mouse.move(20, 420, { steps: 8 });
+  await page.mouse.up();
+
+  await expect(page.getByRole('img', { name: 'Photo 2 of 2' })).toBeVisible();
 });
 
 test('unfolding and folding keep the scroll position', async ({ openApp }) => {

@@ -1,31 +1,28 @@
 import type { Page } from '@playwright/test';
+import { addDays } from 'date-fns';
 import type { TFunction } from 'i18next';
-import type { Schemas } from '../../services/api/types';
+import { buildPoll } from '../buildPost';
 import { type Account, callApi, createStudent } from './support/accounts';
+import { apiUrl } from './support/environment';
 import { pressButton } from './support/fixtures';
-import { createPoll, createPost, drawCameraPhoto, pickPhotos } from './support/posts';
+import { createPost, drawCameraPhoto, findDemoPostPath, pickPhotos } from './support/posts';
 import { defineScenes } from './support/scenes';
 
-const LONGEST_NAME = 'Abdulrahman Mohammed Al-Tayebi';
-
-async function findDemoPostPath(beginning: string) {
-  let page = '';
-  for (;;) {
-    const { items, nextPage } = await callApi<Schemas['PostPage']>(null, 'GET', `/posts?page=${page}`);
-    const post = items.find(({ text }) => text.startsWith(beginning));
-    if (post) return `/posts/${post.id}`;
-    if (!nextPage) throw new Error(`no demo post begins with "${beginning}"`);
-    page = nextPage;
-  }
-}
-
-async function createLongestPoll(account: Account | undefined) {
-  const pollOptions = [1, 2, 3, 4, 5, 6].map(
-    (index) => `${index} ${'The longest option that a poll allows. '.repeat(2)}`,
-  );
-  const poll = await createPoll(account!, { text: 'W'.repeat(90), pollOptions });
-  await callApi(account!, 'POST', `/posts/${poll.id}/vote`, { optionIndex: 1 });
-  return `/posts/${poll.id}`;
+/** Changes only the response, so that the text stays out of the other scenes' timelines. */
+async function showLongestPoll(page: Page) {
+  const longestPoll = buildPoll({
+    authorName: 'Abdulrahman Mohammed Al-Tayebi',
+    text: 'W'.repeat(90),
+    pollOptions: [1200, 3400, 560, 78, 9, 0].map((votes) => ({
+      text: 'The longest option that a poll can have. '.repeat(2).slice(0, 80),
+      votes,
+    })),
+    pollClosesAt: addDays(Date.now(), 14).toISOString(),
+    votedOptionIndex: 1,
+  });
+  await page.route(apiUrl + new URL(page.url()).pathname, (route) => route.fulfill({ json: longestPoll }));
+  await page.reload();
+  await page.getByText(longestPoll.text).waitFor();
 }
 
 async function createHiddenPost(account: Account | undefined) {
@@ -99,5 +96,10 @@ defineScenes('timeline', [
   { name: 'my-posts', account: 'layla', path: '/my/posts' },
   { name: 'my-posts-empty', account: createStudent, path: '/my/posts' },
   { name: 'my-posts-hidden', account: createStudent, path: createHiddenPost },
-  { name: 'post-longest', account: () => createStudent({ displayName: LONGEST_NAME }), path: createLongestPoll },
+  {
+    name: 'post-longest',
+    account: 'layla',
+    path: () => findDemoPostPath('Looking for two more'),
+    prepare: showLongestPoll,
+  },
 ]);

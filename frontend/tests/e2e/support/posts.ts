@@ -12,6 +12,17 @@ export function createPoll(author: Account, changes: Partial<Schemas['PostReques
   return createPost(author, { type: 'poll', ...poll, ...changes });
 }
 
+export async function findDemoPostPath(beginning: string) {
+  let page = '';
+  for (;;) {
+    const { items, nextPage } = await callApi<Schemas['PostPage']>(null, 'GET', `/posts?page=${page}`);
+    const post = items.find(({ text }) => text.startsWith(beginning));
+    if (post) return `/posts/${post.id}`;
+    if (!nextPage) throw new Error(`no demo post begins with "${beginning}"`);
+    page = nextPage;
+  }
+}
+
 /** Draws a 4,000 x 3,000 px JPEG with noise, as large and as hard to compress as a camera's. */
 export async function drawCameraPhoto(page: Page, hue = 250) {
   const dataUrl = await page.evaluate((baseHue) => {

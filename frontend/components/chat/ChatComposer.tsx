@@ -1,11 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsReadOnly } from '../../hooks/account/useIsReadOnly';
 import { useAlertPermissionPrompt } from '../../hooks/notifications/useAlertPermissionPrompt';
+import { showError } from '../../services/api/errors';
 import { limits } from '../../services/api/limits.gen';
 import type { Schemas } from '../../services/api/types';
 import { sendMessage } from '../../services/chat/sender';
+import { unblockUser } from '../../services/moderation/report';
 import { getDraft, removeDraft, saveDraft } from '../../stores/drafts';
 import { getAccountId } from '../../stores/session';
 import { Button } from '../ui/Button';
@@ -48,12 +49,12 @@ function DraftInput({ chatId }: { chatId: string }): ReactElement {
 /** The message input, or the reason why the chat takes no messages. */
 export function ChatComposer({ chat }: { chat: Schemas['Chat'] }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { peer } = chat;
   if (chat.canSend) return <DraftInput chatId={chat.id} />;
-  if (!chat.peer || !chat.isPeerBlocked) return <Notice icon="lock-closed" tone="muted" message={t('chat.closedNotice')} />;
+  if (!peer || !chat.isPeerBlocked) return <Notice icon="lock-closed" tone="muted" message={t('chat.closedNotice')} />;
   return (
-    <Notice icon="ban" tone="muted" message={t('chat.blockedNotice', { name: chat.peer.displayName })}>
-      <Button variant="link" label={t('chat.unblock')} onPress={() => navigation.navigate('BlockedUsers')} />
+    <Notice icon="ban" tone="muted" message={t('chat.blockedNotice', { name: peer.displayName })}>
+      <Button variant="link" label={t('chat.unblock')} onPress={() => unblockUser(peer).catch(showError)} />
     </Notice>
   );
 }

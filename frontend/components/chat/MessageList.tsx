@@ -53,7 +53,11 @@ export function MessageList({ chat, messages, thread }: MessageListProps): React
     return (
       <ScrollView keyboardDismissMode="on-drag" contentContainerStyle={CONTENT_STYLE}>
         <ThreadStart thread={thread} />
-        <EmptyState icon="chatbubbles" title={t('chat.noMessages')} message={t('chat.startHint')} />
+        <EmptyState
+          icon="chatbubbles"
+          title={t('chat.noMessages')}
+          message={chat.canSend ? t('chat.startHint') : undefined}
+        />
       </ScrollView>
     );
   }

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useDefaultCurrency } from '../../hooks/market/useCurrencies';
 import { Icon } from '../ui/Icon';
 import { SearchField } from '../ui/SearchField';
 import { Touchable } from '../ui/Touchable';
@@ -14,6 +13,7 @@ type MarketSearchBarProps = {
   text: string;
   onChangeText: (text: string) => void;
   filters: MarketFilters;
+  defaultCurrency: string;
   onChangeFilters: (filters: MarketFilters) => void;
 };
 
@@ -21,10 +21,15 @@ export function countFilters({ conditions, priceRange, university }: MarketFilte
   return [conditions.length, priceRange.currency, university].filter(Boolean).length;
 }
 
-export function MarketSearchBar({ text, onChangeText, filters, onChangeFilters }: MarketSearchBarProps): ReactElement {
+export function MarketSearchBar({
+  text,
+  onChangeText,
+  filters,
+  defaultCurrency,
+  onChangeFilters,
+}: MarketSearchBarProps): ReactElement {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const defaultCurrency = useDefaultCurrency();
   const filterCount = countFilters(filters);
 
   function applyFilters(nextFilters: MarketFilters): void {

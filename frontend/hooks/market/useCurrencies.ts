@@ -1,5 +1,4 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { getLocales } from 'expo-localization';
 import { api } from '../../services/api/client';
 import type { Schemas } from '../../services/api/types';
 import { useUser } from '../../stores/session';
@@ -16,9 +15,9 @@ export function useCurrencies(): UseQueryResult<Schemas['Currency'][]> {
   });
 }
 
-/** Returns the currency of the university's country or, for a guest, of the phone's region. */
-export function useDefaultCurrency(): string {
-  const countryCode = useUser()?.university?.countryCode ?? getLocales()[0]?.regionCode ?? '';
+/** Returns the currency of the country of the user's university, or fallbackCode for a guest. */
+export function useDefaultCurrency(fallbackCode = FALLBACK_CURRENCY): string {
+  const countryCode = useUser()?.university?.countryCode ?? '';
   const currency = useCurrencies().data?.find(({ countryCodes }) => countryCodes.includes(countryCode));
-  return currency?.code ?? FALLBACK_CURRENCY;
+  return currency?.code ?? fallbackCode;
 }

@@ -42,7 +42,7 @@ function readPrice(text: string): number | undefined {
 
 const isbnSchema = z.string().superRefine((text, context) => {
   const error = text === '' ? undefined : parseIsbn(text).error;
-  if (error) context.addIssue(i18n.t(`market.form.isbnErrors.${error}`));
+  if (error) context.addIssue({ code: 'custom', message: i18n.t(`market.form.isbnErrors.${error}`) });
 });
 
 export function createListingSchema(

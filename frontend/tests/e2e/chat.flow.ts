@@ -78,3 +78,16 @@ test('blocking from the thread closes it', async ({ openApp }) => {
   await expect(findText(page, /can't message each other/)).toBeVisible();
   await expect(page.getByRole('textbox')).toBeHidden();
 });
+
+test('scrolling up loads the older messages', async ({ openApp }) => {
+  const buyer = await createStudent();
+  const page = await openApp((await createChat(buyer)).path, buyer);
+  for (let number = 1; number <= 25; number++) await sendMessage(page, `Note ${number}`);
+  await expect(findText(page, 'Sending…')).toBeHidden();
+  await page.addInitScript(() => localStorage.removeItem('query-cache:v1'));
+  await page.reload();
+
+  await findText(page, 'Note 6').scrollIntoViewIfNeeded();
+
+  await expect(findText(page, /^Note \d+$/)).toHaveCount(25);
+});

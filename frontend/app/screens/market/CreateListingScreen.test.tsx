@@ -44,7 +44,7 @@ test.each([
   [{ Price: '2.125' }, /too many decimal places/],
   [{ Price: '1,250' }, /thousands or decimals/],
   [{ Price: '10001' }, /highest price is 10,000/],
-  [{ Price: '', Title: '' }, /Enter a number/],
+  [{ Price: '', Title: '', 'ISBN (optional)': '123' }, /Enter a number/],
   [{ 'ISBN (optional)': '9780306406158' }, /ISBN isn't valid/],
 ])('%j gets an inline error and is not sent', async (fields, message) => {
   await openForm();

@@ -8,6 +8,7 @@ import { EmptyState } from '../../../components/ui/EmptyState';
 import { FloatingButton } from '../../../components/ui/FloatingButton';
 import { TabHeader } from '../../../components/ui/Header';
 import { Screen } from '../../../components/ui/Screen';
+import { useDefaultCurrency } from '../../../hooks/market/useCurrencies';
 import { useListings } from '../../../hooks/market/useListings';
 import { useSellAction } from '../../../hooks/market/useSellAction';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
@@ -27,6 +28,7 @@ export function MarketScreen(): ReactElement {
     ...filters.priceRange,
   };
   const listings = useListings(search);
+  const defaultCurrency = useDefaultCurrency(listings.data?.[0]?.currency);
 
   function clearSearch(): void {
     setText('');
@@ -57,7 +59,13 @@ export function MarketScreen(): ReactElement {
       header={<TabHeader title={t('market.title')} overline={overline} actions={<ChatsButton />} />}
       savedAt={listings.dataUpdatedAt}
     >
-      <MarketSearchBar text={text} onChangeText={setText} filters={filters} onChangeFilters={setFilters} />
+      <MarketSearchBar
+        text={text}
+        onChangeText={setText}
+        filters={filters}
+        defaultCurrency={defaultCurrency}
+        onChangeFilters={setFilters}
+      />
       <ListingGrid searchKey={JSON.stringify(search)} query={listings} empty={empty} />
       <FloatingButton label={t('market.sell')} {...sellAction} />
     </Screen>

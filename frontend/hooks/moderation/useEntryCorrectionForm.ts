@@ -1,9 +1,8 @@
 import type { Schemas } from '../../services/api/types';
 import { applyActions } from '../../services/moderation/decisions';
 import { EMPTY_ENTRY, entrySchema, type EntryValues } from '../catalog/entrySchema';
+import { listChanges } from '../catalog/useCorrectionForm';
 import { type DraftForm, useDraftForm } from '../useDraftForm';
-
-const TEXT_FIELDS = ['name', 'nameAr', 'department', 'code'] as const;
 
 /** Sends only the edited fields, so that it does not undo another moderator's change to the others. */
 export function useEntryCorrectionForm(
@@ -19,12 +18,7 @@ export function useEntryCorrectionForm(
     schema: entrySchema,
     defaultValues: current,
     onSubmit: async (values) => {
-      const edits = TEXT_FIELDS.filter((field) => values[field] !== current[field]).map((field) => [
-        field,
-        values[field],
-      ]);
-      const changes = { ...Object.fromEntries(edits), cityId: values.city?.id || undefined };
-      await applyActions({ action: 'correct', targetType: type, targetId: id, changes });
+      await applyActions({ action: 'correct', targetType: type, targetId: id, changes: listChanges(current, values) });
       onSaved();
     },
   });

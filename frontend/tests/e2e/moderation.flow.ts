@@ -94,3 +94,25 @@ test('the app is read-only from a suspension until it is reversed', async ({ ope
   await expect(banner).toHaveCount(0);
   await expect(postButton).toBeEnabled();
 });
+
+test("a duplicate professor's page becomes the page that it is merged into", async ({ openApp }) => {
+  const [student, moderator] = await Promise.all([createStudent(), signInAs('moderator')]);
+  const kept = await suggestProfessor(student, 'Mutasim Qaddoura');
+  const duplicate = await suggestProfessor(student, 'Mutassem Kaddoura');
+  for (const { id } of [kept, duplicate]) {
+    await callApi(moderator, 'POST', '/moderation/actions', {
+      action: 'approve',
+      targetType: 'professor',
+      targetId: id,
+    });
+  }
+  const page = await openApp(`/professors/${duplicate.id}`, moderator);
+
+  await pressButton(page, 'More options');
+  await pressButton(page, 'Merge with a duplicate');
+  await pressButton(page, `Merge into ${kept.name}`);
+  await page.getByRole('dialog').getByRole('button', { name: 'Merge' }).click();
+
+  await expect(page.getByRole('heading', { name: kept.name, exact: true })).toBeVisible();
+  await expect(findText(page, duplicate.name)).toHaveCount(0);
+});

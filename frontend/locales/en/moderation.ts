@@ -2,7 +2,7 @@ export const moderation = {
   title: 'Moderation',
   moderatorsOnly: 'For moderators only',
   moderatorsOnlyMessage: 'To flag something, open its menu and choose Report.',
-  sections: { reports: 'Reports', entries: 'Entries', corrections: 'Corrections', log: 'Log' },
+  sections: { reports: 'Reports', entries: 'Entries', corrections: 'Edits', log: 'Log' },
   report: {
     titles: {
       review: 'Report this review',

@@ -114,7 +114,7 @@ test("a student's correction can be applied", async () => {
     note: '',
     changes: [{ field: 'department', oldValue: 'Mathematics', newValue: 'Physics' }],
   };
-  await renderQueue([{ ...target, entry: approvedProfessor, correction, reasons: [] }], 'Corrections');
+  await renderQueue([{ ...target, entry: approvedProfessor, correction, reasons: [] }], 'Edits');
   await screen.findByText('Before: Mathematics');
 
   await press('Apply');

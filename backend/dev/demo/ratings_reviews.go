@@ -17,7 +17,7 @@ import (
 var (
 	favorableTags   = []string{"clear_lectures", "fair_exams", "clear_lectures", "caring", "helpful_feedback", "easy_to_reach", "inspiring"}
 	unfavorableTags = []string{"heavy_homework", "strict_attendance", "tough_grader", "frequent_quizzes", "reads_slides"}
-	gradesByScore   = []string{"D", "C", "B", "B+", "A"}
+	gradesByScore   = []string{"D+", "C+", "B", "A-", "A+"}
 )
 
 // reviewWriter generates the reviews and the helpful votes of one university.
@@ -58,7 +58,7 @@ func (writer *reviewWriter) addProfessorReviews(id string, professor demoProfess
 			Scores:         api.ReviewScores{"quality": quality, "difficulty": writer.pickScore(professor.difficulty)},
 			CourseID:       new(courseIDByCode[writer.pickString(professor.courseCodes)]),
 			WouldTakeAgain: new(quality+writer.random.IntN(2) >= 4),
-			Grade:          new(gradesByScore[writer.pickScore(6.8-professor.difficulty)-1]),
+			Grade:          new(gradesByScore[writer.pickScore(6.3-professor.difficulty+writer.random.NormFloat64())-1]),
 			Tags:           slices.Compact([]string{writer.pickString(tags), writer.pickString(tags)}),
 		})
 		review.Term = new(getFinishedTerm(review.CreatedAt))

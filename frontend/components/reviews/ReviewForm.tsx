@@ -65,6 +65,7 @@ export function ReviewForm({ entry }: { entry: Entry }): ReactElement {
             <TermField control={control} />
           </View>
           <TakeAgainField control={control} />
+          <TagsField control={control} />
         </>
       )}
       <FormTextField
@@ -72,15 +73,11 @@ export function ReviewForm({ entry }: { entry: Entry }): ReactElement {
         name="text"
         label={t('reviews.form.text')}
         placeholder={t(`reviews.form.placeholders.${entry.type}`)}
+        hint={t('reviews.form.textHint', { limit: limits.ReviewCreation.text.minLength })}
         characterLimit={limits.ReviewCreation.text.maxLength}
         multiline
       />
-      {entry.type === 'professor' && (
-        <>
-          <GradeField control={control} />
-          <TagsField control={control} />
-        </>
-      )}
+      {entry.type === 'professor' && <GradeField control={control} />}
     </ScrollScreen>
   );
 }

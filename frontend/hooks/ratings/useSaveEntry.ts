@@ -28,7 +28,7 @@ export function useSaveEntry({ id, type, isSaved }: Entry<'professor' | 'course'
       const action = { label: t('ratings.saved.view'), onPress: () => navigationRef.navigate('Saved') };
       if (shouldSave) showToast({ message: t('ratings.saved.confirmation'), tone: 'success', action });
       void queryClient.invalidateQueries({ queryKey: ['profile'] });
-      await queryClient.prefetchQuery({ ...savedEntriesQuery, staleTime: 0 });
+      await queryClient.prefetchQuery(savedEntriesQuery);
       // The entry's query takes its pinned state from the list.
       await queryClient.prefetchQuery({ ...buildEntryQuery(type, id), staleTime: 0 });
     },

@@ -37,6 +37,7 @@ export const ratings = {
     department: 'القسم',
     sortBy: 'الترتيب',
     sorts: { top: 'الأعلى تقييمًا', most_reviewed: 'الأكثر مراجعات', easiest: 'الأسهل', name: 'أبجديًا' },
+    weightingHint: 'يراعي الترتيب عدد المراجعات أيضًا.',
     empty: { professor: 'لا أساتذة هنا بعد', course: 'لا مقررات هنا بعد' },
     emptyHint: 'أضف الأول وقيّمه فورًا.',
     add: { professor: 'أضف أستاذًا', course: 'أضف مقررًا' },

@@ -54,6 +54,7 @@ export const reviews = {
     tags: 'اختر حتى {{limit}} وسوم (اختياري)',
     tagLimit: 'يمكنك اختيار {{limit}} وسوم. أزل واحدًا أولًا.',
     text: 'مراجعتك',
+    textHint: '{{limit}} حرفًا أو أكثر',
     placeholders: {
       professor: 'كيف هي المحاضرات والواجبات والاختبارات؟',
       course: 'ماذا تعلمت، وكيف يستعد زملاؤك له؟',

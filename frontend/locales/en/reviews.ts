@@ -54,6 +54,7 @@ export const reviews = {
     tags: 'Pick up to {{limit}} tags (optional)',
     tagLimit: 'You can pick {{limit}} tags. Remove one first.',
     text: 'Your review',
+    textHint: '{{limit}} characters or more',
     placeholders: {
       professor: 'What are the lectures, homework and exams like?',
       course: 'What did you learn, and how should others prepare?',

@@ -10,6 +10,8 @@ const OFFLINE_COPY_STALE_TIME_MS = 24 * 60 * 60 * 1000;
 export const savedEntriesQuery = queryOptions({
   queryKey: SAVED_KEY,
   queryFn: async () => (await api.get('/me/saved-entries')).items,
+  // The stored copy can predate a write that the user made just before closing the app.
+  staleTime: 0,
   meta: { isPinned: true },
 });
 

@@ -119,7 +119,7 @@ defineScenes('reviews', [
     path: async () => `/review/professor/${await findDemoId('professor', 'Sara Khoury')}`,
   },
   {
-    name: 'form-tags',
+    name: 'form-grade',
     account: 'layla',
     path: async () => `/review/professor/${await findDemoId('professor', 'Sara Khoury')}`,
     prepare: scrollBy(600),

@@ -57,7 +57,7 @@ function CourseSummary({ course }: CourseProps): ReactElement {
         starCounts={course.starCounts}
       />
       <CourseProfessors professors={course.professors} />
-      <CourseBooks universityId={course.universityId} courseCode={course.code} />
+      <CourseBooks courseId={course.id} />
     </>
   );
 }

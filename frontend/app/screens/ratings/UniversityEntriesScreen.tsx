@@ -38,6 +38,8 @@ export function UniversityEntriesScreen({ route: { params } }: UniversityEntries
     ...departments.map((value) => ({ value, label: type === 'professor' ? formatDepartment(value) : value })),
   ];
 
+  const isWeighted = Boolean(query.data?.[0]?.reviewCount) && (filters.sort === 'top' || filters.sort === 'easiest');
+
   const header = (
     <Header>
       <Text variant="heading" role="heading" align="center">
@@ -74,6 +76,13 @@ export function UniversityEntriesScreen({ route: { params } }: UniversityEntries
         query={query}
         keyExtractor={(entry) => entry.id}
         renderItem={renderEntry}
+        ListHeaderComponent={
+          isWeighted ? (
+            <Text variant="caption" tone="muted">
+              {t('ratings.list.weightingHint')}
+            </Text>
+          ) : null
+        }
         empty={
           <EmptyState
             icon="school"

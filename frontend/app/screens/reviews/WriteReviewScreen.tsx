@@ -19,7 +19,11 @@ export function WriteReviewScreen({ route: { params } }: WriteReviewScreenProps)
   const { t } = useTranslation();
   const user = useUser();
   const query = useQuery(buildEntryQuery(params.targetType, params.targetId));
-  if (user && query.data && !isRemoved(query)) return <ReviewForm key={query.data.id} entry={query.data} />;
+  const entry = query.data;
+  if (user && entry && !isRemoved(query)) {
+    // When a refetch brings a newer review, the form starts again from it, or from the user's draft.
+    return <ReviewForm key={`${entry.id}:${entry.myReview?.updatedAt}`} entry={entry} />;
+  }
 
   const signIn = { label: t('common.signIn'), onPress: () => openSignIn(() => undefined) };
   return (

@@ -64,7 +64,7 @@ func listSimilarTerms(segment *segment) []string {
 func (segment *segment) listSimilarWords() []string {
 	var words []string
 	for word, similarity := range segment.similarities {
-		if similarity >= segment.getMinSimilarity() {
+		if similarity >= segment.minSimilarity {
 			words = append(words, word)
 		}
 	}

@@ -28,7 +28,7 @@ func (service *Service) ListLikelyDuplicates(ctx context.Context, viewer *model.
 		}
 		for _, result := range matches {
 			// A similar code is another course.
-			if result.Kind == exactMatch || text != parameters.Code && result.Score >= minDuplicateScore {
+			if result.Kind == exactMatch || text != parameters.Code && isLikelyDuplicate(parameters.Type, result) {
 				ranks = append(ranks, result)
 			}
 		}
@@ -42,4 +42,10 @@ func (service *Service) ListLikelyDuplicates(ctx context.Context, viewer *model.
 		}
 	}
 	return service.loadSummaries(ctx, duplicates)
+}
+
+// isLikelyDuplicate lets only a person's name lack a word: "King Omar University" is not "King University".
+func isLikelyDuplicate(entryType api.EntryType, result rank) bool {
+	hasEveryWord := result.Kind != similarMatch || result.Grade >= sameNameGrade
+	return result.Score >= minDuplicateScore && (hasEveryWord || entryType == api.EntryTypeProfessor)
 }

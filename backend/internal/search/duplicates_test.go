@@ -59,3 +59,13 @@ func TestDuplicatesOmitTheSuggestionsOfOthers(t *testing.T) {
 
 	assert.Empty(t, listDuplicateNames(server.NewStudent(university), url.Values{"type": {"professor"}, "name": {"Lina Haddad"}}))
 }
+
+func TestAUniversityThatLacksAWordIsNotADuplicate(t *testing.T) {
+	server := testserver.New(t)
+	server.CreateUniversity(func(university *model.University) { university.Name = "Palm University" })
+	server.CreateUniversity(func(university *model.University) { university.Name = "University of Palm Coast" })
+
+	names := listDuplicateNames(server.NewGuest(), url.Values{"type": {"university"}, "name": {"Palm Coast University"}})
+
+	assert.Equal(t, []string{"University of Palm Coast"}, names)
+}

@@ -27,6 +27,8 @@ type segment struct {
 	start, end int
 	forms      []string
 	spellings  []textnorm.Spelling
+	// minSimilarity is the least similarity at which an indexed word is a spelling of the segment.
+	minSimilarity float64
 	// similarities holds the similarity of each indexed word that was compared with the segment.
 	similarities map[string]float64
 	// completions are the indexed words that start with a form longer than maxIndexedPrefix.
@@ -42,19 +44,22 @@ func parseQuery(text string) query {
 		// A last word such as "al" or "ben" is usually the start of a name that is still being typed.
 		isUnfinished := index == len(parsed.words)-1 && (hasOnlyOptional || !word.IsTitle() || utf8.RuneCountInString(word.Text) == 1)
 		parsed.isRequired = append(parsed.isRequired, !word.IsOptional() || isUnfinished)
-		parsed.segments = append(parsed.segments, newSegment(index, index+1, listForms(word)))
+		parsed.segments = append(parsed.segments, newSegment(index, index+1, listForms(word), minWordSimilarity))
+	}
+	if len(parsed.words) == 1 {
+		parsed.segments[0].minSimilarity = minStrictSimilarity
 	}
 	for index := 1; index < len(parsed.words); index++ {
 		left, right := parsed.words[index-1], parsed.words[index]
 		if !left.IsTitle() && !textnorm.IsNumber(left.Text) && !textnorm.IsNumber(right.Text) {
-			parsed.segments = append(parsed.segments, newSegment(index-1, index+1, []string{joinWords(left, right)}))
+			parsed.segments = append(parsed.segments, newSegment(index-1, index+1, []string{joinWords(left, right)}, minStrictSimilarity))
 		}
 	}
 	return parsed
 }
 
-func newSegment(start, end int, forms []string) *segment {
-	result := &segment{start: start, end: end, forms: forms, similarities: map[string]float64{}}
+func newSegment(start, end int, forms []string, minSimilarity float64) *segment {
+	result := &segment{start: start, end: end, forms: forms, minSimilarity: minSimilarity, similarities: map[string]float64{}}
 	for _, form := range forms {
 		result.spellings = append(result.spellings, textnorm.NewSpelling(form))
 	}

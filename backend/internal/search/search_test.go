@@ -78,11 +78,11 @@ func TestSpellingsAreFoundUnderTheCLocale(t *testing.T) {
 func TestNonsenseFindsNothing(t *testing.T) {
 	server := testserver.New(t)
 	university := server.CreateUniversity()
-	for _, name := range []string{"Lina Haddad", "Zia Aziz", "عز الدين قاسم"} {
+	for _, name := range []string{"Lina Haddad", "Zia Aziz", "Paul Courte", "عز الدين قاسم"} {
 		server.CreateProfessor(university, name)
 	}
 
-	for _, text := range []string{"zzzzzz", "xqzvw jjkkp", "lina xqzvwk", "ضصثقف", "%", "_ \\", "🎓", "'; DROP TABLE users; --", "x:* & !y", "987654"} {
+	for _, text := range []string{"zzzzzz", "qwerty", "xqzvw jjkkp", "lina xqzvwk", "ضصثقف", "%", "_ \\", "🎓", "'; DROP TABLE users; --", "x:* & !y", "987654"} {
 		assert.Empty(t, searchNames(server.NewGuest(), text), "query %q", text)
 	}
 }

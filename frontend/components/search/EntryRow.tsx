@@ -1,9 +1,11 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { getCityName } from '../../locales/cities';
 import { getCountryName } from '../../locales/countries';
 import { getLocalizedName } from '../../locales/format';
 import type { Schemas } from '../../services/api/types';
+import { formatDepartment } from '../../services/ratings/labels';
 import { openEntry } from '../../services/search/openEntry';
 import { joinDetails } from '../../utils/text';
 import { Icon } from '../ui/Icon';
@@ -24,9 +26,9 @@ type EntryRowProps = {
 };
 
 export function describeEntry(entry: Entry, showsUniversity: boolean): string {
-  if (entry.type === 'university') return joinDetails(entry.city, getCountryName(entry.countryCode));
+  if (entry.type === 'university') return joinDetails(getCityName(entry.city), getCountryName(entry.countryCode));
   const universityName = showsUniversity && entry.university && getLocalizedName(entry.university);
-  return joinDetails(entry.type === 'course' ? entry.code : entry.department, universityName);
+  return joinDetails(entry.type === 'course' ? entry.code : formatDepartment(entry.department), universityName);
 }
 
 export const EntryRow = memo(function EntryRow({

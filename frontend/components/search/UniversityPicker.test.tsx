@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { buildEntrySummary } from '../../tests/entries';
+import { buildProfessorSummary } from '../../tests/ratingsFixtures';
 import { buildUser, getCurrentRoute, renderApp, server } from '../../tests/renderApp';
 
-const cedarHills = buildEntrySummary({
+const cedarHills = buildProfessorSummary({
   type: 'university',
   name: 'Cedar Hills Institute',
   city: 'Amman',

@@ -1,18 +1,25 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ScoreBadge } from '../../../components/ui/ScoreBadge';
-import { buildEntrySummary } from '../../../tests/entries';
+import { buildProfessorSummary } from '../../../tests/ratingsFixtures';
 import { buildUser, closeApp, getCurrentRoute, renderApp, server, setOffline } from '../../../tests/renderApp';
 
 jest.mock('../../../components/ui/ScoreBadge', () => ({
   ScoreBadge: jest.fn(jest.requireActual('../../../components/ui/ScoreBadge').ScoreBadge),
 }));
 
-const topRated = buildEntrySummary({ id: 'professor-2', name: 'Omar Nassar' });
+const lina = buildProfessorSummary({
+  name: 'Lina Haddad',
+  department: 'Physics',
+  score: 4.6,
+  reviewCount: 48,
+  takeAgainPct: 92,
+});
+const topRated = buildProfessorSummary({ id: 'professor-2', name: 'Omar Nassar' });
 
 beforeEach(() => {
   server.onGet('/universities/university-1/professors').reply(200, { items: [topRated], nextPage: null });
   server.onGet('/search').reply(({ params }) => {
-    const items = params.q.startsWith('lina') ? [buildEntrySummary()] : [];
+    const items = params.q.startsWith('lina') ? [lina] : [];
     return [200, { items, nextPage: null }];
   });
 });

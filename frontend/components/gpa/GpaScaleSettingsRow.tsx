@@ -12,7 +12,7 @@ export function GpaScaleSettingsRow(): ReactElement {
   return (
     <>
       <SettingsRow
-        icon="speedometer-outline"
+        icon="speedometer"
         label={t('gpa.scale')}
         value={getScaleLabel(record.scale)}
         onPress={() => setIsOpen(loadStatus === 'loaded')}

@@ -11,7 +11,7 @@ export function GpaSettingsRow(): ReactElement {
   const { gpa } = useGpa().summary.cumulative;
   return (
     <SettingsRow
-      icon="trending-up"
+      icon="school"
       label={t('gpa.calculator')}
       value={gpa === null ? undefined : formatGpa(gpa)}
       onPress={() => navigation.navigate('Gpa')}

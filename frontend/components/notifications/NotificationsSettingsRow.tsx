@@ -17,7 +17,7 @@ export function NotificationsSettingsRow(): ReactElement | null {
   return (
     <>
       <SettingsRow
-        icon="notifications-outline"
+        icon="notifications"
         label={t('notifications.title')}
         trailing={
           <Toggle

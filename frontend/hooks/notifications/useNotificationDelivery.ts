@@ -91,6 +91,7 @@ export function useNotificationDelivery(): void {
     if (isAlerting && !isOffline) saveDeviceToken().catch(ignoreFailure);
   }, [isAlerting, isOffline, userId]);
   useEffect(() => {
-    if (!userId) getDevice().notifier.dismissAlerts().catch(ignoreFailure);
+    // At start-up the socket can connect before this hook listens, so the first check does not wait for it.
+    (userId ? checkForAlerts() : getDevice().notifier.dismissAlerts()).catch(ignoreFailure);
   }, [userId]);
 }

@@ -14,6 +14,7 @@ export function useNotifications(): PagedQuery<Notification> {
     queryKey: LIST_KEY,
     fetchPage: (page, signal) => api.get('/notifications', { query: { page }, signal }),
     enabled: useUser() !== null,
+    staleTime: 0,
   });
 }
 
@@ -22,6 +23,7 @@ export function useUnreadNotificationCount(): number {
     queryKey: ['notifications', 'unread-count'],
     queryFn: ({ signal }) => api.get('/notifications/unread-count', { signal }),
     enabled: useUser() !== null,
+    staleTime: 0,
   });
   return data?.count ?? 0;
 }

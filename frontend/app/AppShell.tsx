@@ -7,6 +7,7 @@ import { ToastHost } from '../components/overlays/ToastHost';
 import { useProfileRefresh } from '../hooks/account/useProfileRefresh';
 import { useChatSync } from '../hooks/chat/useChatSync';
 import { useGpaSync } from '../hooks/gpa/useGpaSync';
+import { useDecisionSync } from '../hooks/moderation/useDecisionSync';
 import { useNotificationDelivery } from '../hooks/notifications/useNotificationDelivery';
 import { useLivePolls } from '../hooks/timeline/useLivePolls';
 
@@ -16,6 +17,7 @@ function BackgroundWork(): null {
   useGpaSync();
   useChatSync();
   useLivePolls();
+  useDecisionSync();
   useNotificationDelivery();
   return null;
 }

@@ -42,6 +42,7 @@ func Load(ctx context.Context, dependencies platform.Dependencies) error {
 			seeder.seedTimeline,
 			seeder.seedMarket,
 			seeder.seedChats,
+			seeder.seedNotifications,
 			seeder.seedModeration,
 		} {
 			if err := seed(ctx); err != nil {

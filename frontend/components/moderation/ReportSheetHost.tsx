@@ -1,7 +1,6 @@
 import { useSelector } from '@legendapp/state/react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDecisionSync } from '../../hooks/moderation/useDecisionSync';
 import { showError } from '../../services/api/errors';
 import { applyActions } from '../../services/moderation/decisions';
 import { confirmBlock } from '../../services/moderation/report';
@@ -21,7 +20,6 @@ export function ReportSheetHost(): ReactElement | null {
   const { t } = useTranslation();
   const target = useSelector(() => reportTarget$.get());
   const user = useUser();
-  useDecisionSync();
   if (!target || !user) return null;
   const { targetType, targetId, author } = target;
   const isSuspended = user.status === 'suspended';

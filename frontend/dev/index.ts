@@ -7,7 +7,7 @@ import { applyPhoneLayoutDirection } from '../services/phone/layoutDirection';
 import { phoneNotifier } from '../services/phone/notifier';
 import { phoneSharer } from '../services/phone/sharer';
 import { secureTokenStorage } from '../services/phone/tokenStorage';
-import { browserSharer, browserTokenStorage } from './fakes/browser';
+import { browserSharer, browserTokenStorage, forwardOnlineEvents } from './fakes/browser';
 import { BrowserApp } from './fakes/BrowserApp';
 import { chooseTestLogin } from './fakes/google';
 import { fakeNotifier } from './fakes/notifier';
@@ -27,6 +27,7 @@ if (Platform.OS === 'web') {
     sharer: browserSharer,
     notifier: fakeNotifier,
   });
+  forwardOnlineEvents();
   registerRootComponent(BrowserApp);
 } else {
   installDevice({

@@ -23,3 +23,11 @@ export const browserSharer: Sharer = {
     link.click();
   },
 };
+
+/** In Chromium, NetInfo listens only to `navigator.connection`, which does not report every change of `onLine`. */
+export function forwardOnlineEvents(): void {
+  const { connection } = navigator as { connection?: EventTarget };
+  for (const eventName of ['online', 'offline']) {
+    window.addEventListener(eventName, () => connection?.dispatchEvent(new Event('change')));
+  }
+}

@@ -20,7 +20,7 @@ export const ListingRow = memo(function ListingRow({ listing, className = '' }: 
   return (
     <Touchable
       aria-label={describeListing(listing, t)}
-      onPress={() => navigation.navigate('Listing', { id: listing.id }, { pop: true })}
+      onPress={() => navigation.navigate('Listing', { id: listing.id })}
       className={`flex-row items-center gap-3 ${className}`}
     >
       <ListingThumbnail listing={listing} />

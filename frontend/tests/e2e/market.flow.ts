@@ -1,3 +1,4 @@
+import { signInAs } from './support/accounts';
 import { createListing, createSeller } from './support/market';
 import { apiUrl } from './support/environment';
 import { expect, findText, pressButton, test } from './support/fixtures';
@@ -87,4 +88,15 @@ test('a seller edits and then deletes a listing', async ({ openApp }) => {
   await page.getByRole('dialog', { name: 'Delete this listing?' }).getByRole('button', { name: 'Delete' }).click();
 
   await expect(findText(page, 'No books listed here yet.')).toBeVisible();
+});
+
+test("a listing links to its course, which shows that course's books only", async ({ openApp }) => {
+  const page = await openApp('/market', await signInAs('salma'));
+  await page.getByRole('searchbox').fill('math244');
+  await pressButton(page, /^Linear Algebra,/);
+
+  await pressButton(page, /MATH 244/);
+
+  await expect(findText(page, 'Books for this course')).toBeVisible();
+  await expect(page.getByRole('button', { name: /, SAR|, Free/ })).toHaveText([/Linear Algebra/, /Problem Book/]);
 });

@@ -41,8 +41,8 @@ func withTitle(title string) func(*model.Course) {
 	return func(course *model.Course) { course.Title = title }
 }
 
-func inCountry(countryCode string) func(*model.University) {
-	return func(university *model.University) { university.CountryCode = countryCode }
+func inJordan(university *model.University) {
+	university.CountryCode = "JO"
 }
 
 func suggestedBy(client testserver.Client) func(*model.Professor) {

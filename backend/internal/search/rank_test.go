@@ -16,14 +16,14 @@ func TestAnExactMatchIsAboveTheOwnUniversity(t *testing.T) {
 	server := testserver.New(t)
 	home := server.CreateUniversity()
 	server.CreateProfessor(home, "Lina Haddadin")
-	server.CreateProfessor(server.CreateUniversity(inCountry("JO")), "Lina Haddad")
+	server.CreateProfessor(server.CreateUniversity(inJordan), "Lina Haddad")
 
 	assert.Equal(t, []string{"Lina Haddad", "Lina Haddadin"}, searchNames(server.NewStudent(home), "lina haddad"))
 }
 
 func TestOwnUniversityIsAboveOwnCountryAboveReviewCount(t *testing.T) {
 	server := testserver.New(t)
-	home, abroad := server.CreateUniversity(), server.CreateUniversity(inCountry("JO"))
+	home, abroad := server.CreateUniversity(), server.CreateUniversity(inJordan)
 	server.CreateProfessor(abroad, "Lina Awad")
 	addReview(server, abroad, server.CreateProfessor(abroad, "Lina Badr Saleh"))
 	server.CreateProfessor(server.CreateUniversity(), "Lina Darwish")
@@ -34,7 +34,7 @@ func TestOwnUniversityIsAboveOwnCountryAboveReviewCount(t *testing.T) {
 
 func TestTheOrderHoldsAmongMoreMatchesThanTheCandidateLimit(t *testing.T) {
 	server := testserver.New(t)
-	home, abroad := server.CreateUniversity(), server.CreateUniversity(inCountry("JO"))
+	home, abroad := server.CreateUniversity(), server.CreateUniversity(inJordan)
 	createNamesakes(t, server, abroad, "Mohamed Saleh", overCandidateLimit)
 	addReview(server, abroad, server.CreateProfessor(abroad, "Mohamed Reviewed"))
 	server.CreateProfessor(server.CreateUniversity(), "Mohamed Zaki")
@@ -81,7 +81,7 @@ func TestPagesHoldEachNamesakeOnce(t *testing.T) {
 
 func TestEachFilterNarrowsTheResults(t *testing.T) {
 	server := testserver.New(t)
-	saudi, jordanian := server.CreateUniversity(), server.CreateUniversity(inCountry("JO"))
+	saudi, jordanian := server.CreateUniversity(), server.CreateUniversity(inJordan)
 	professor := server.CreateProfessor(saudi, "Maya Palmer")
 	course := server.CreateCourse(jordanian, "AGR 101", withTitle("Palm Cultivation"))
 	guest := server.NewGuest()

@@ -1,7 +1,7 @@
 package textnorm
 
 import (
-	"slices"
+	"regexp"
 	"strings"
 	"unicode"
 	"unicode/utf8"
@@ -19,9 +19,10 @@ const (
 	minStemLength = 3
 	// A doubled letter after a vowel is an article only before a long stem: "ettayeb", but not "assem".
 	minAssimilatedStemLength = 5
-	// sunLetters are the consonants that replace the l of the article, as in "ad-Din".
-	sunLetters = "dnrstz"
 )
+
+// assimilatedArticle matches an article whose l became the next consonant, as in "ad-Din" and "ash-Shami".
+var assimilatedArticle = regexp.MustCompile(`^[aeu][dnrstz]h?$`)
 
 var (
 	articles = newSet("al el ul ال")
@@ -94,8 +95,7 @@ func isArticleOf(token, nextToken string) bool {
 	if IsNumber(nextToken) {
 		return false
 	}
-	isAssimilated := slices.Contains([]int{2, 3}, len(token)) && strings.Contains("aeu", token[:1]) &&
-		strings.Contains(sunLetters, token[1:2]) && (len(token) == 2 || token[2] == 'h') && strings.HasPrefix(nextToken, token[1:])
+	isAssimilated := len(token) <= len("ash") && assimilatedArticle.MatchString(token) && strings.HasPrefix(nextToken, token[1:])
 	return articles[token] || isAssimilated
 }
 
@@ -105,8 +105,7 @@ func removeArticle(token string) string {
 			return stem
 		}
 	}
-	if len(token) >= 2+minAssimilatedStemLength && strings.Contains("ae", token[:1]) &&
-		strings.Contains(sunLetters, token[1:2]) && token[1] == token[2] {
+	if len(token) >= 2+minAssimilatedStemLength && token[1] == token[2] && assimilatedArticle.MatchString(token[:2]) {
 		return token[2:]
 	}
 	return token

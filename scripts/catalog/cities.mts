@@ -20,6 +20,8 @@ const MIN_POPULATION = 15_000;
 const ARAB_COUNTRY_CODES = new Set('AE BH DJ DZ EG IQ JO KM KW LB LY MA MR OM PS QA SA SD SO SY TN YE'.split(' '));
 /** GeoNames feature codes of city districts and of historical, abandoned or destroyed places. */
 const EXCLUDED_FEATURE_CODES = new Set(['PPLX', 'PPLH', 'PPLCH', 'PPLQ', 'PPLW']);
+/** A district of Madinah that the source lists as a large city. */
+const SULTANAH_ID = 101760;
 
 function roundCoordinate(degrees: number): number {
   return Number(degrees.toFixed(3));
@@ -59,6 +61,7 @@ export function buildCities(): City[] {
   const supplementRows = readCsv<SupplementRow>('scripts/catalog/arab-cities.csv');
   const supplementById = new Map(supplementRows.map((row) => [row.id, row]));
   const listedCities = geoNamesCities
+    .filter(({ cityId }) => cityId !== SULTANAH_ID)
     .filter(({ cityId, featureCode }) => supplementById.has(String(cityId)) || !EXCLUDED_FEATURE_CODES.has(featureCode))
     .filter(
       (city) =>

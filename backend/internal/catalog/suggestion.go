@@ -67,11 +67,12 @@ func buildPendingRow(tx *gorm.DB, viewer *model.User, id string, suggestion api.
 	}
 	draft.UniversityID = *suggestion.UniversityID
 	if suggestion.Type == api.EntryTypeProfessor {
-		draft.Department = getText(suggestion.Department)
+		department, err := findDepartmentSpelling(tx, draft.UniversityID, getText(suggestion.Department))
+		draft.Department = department
 		return draft, &model.Professor{
 			ID: id, UniversityID: draft.UniversityID, Name: draft.Name, NameAr: getText(suggestion.NameAr),
 			Department: draft.Department, Status: draft.Status, SuggestedByID: &viewer.ID,
-		}, nil
+		}, err
 	}
 	draft.Code = entrytext.CleanCode(getText(suggestion.Code))
 	return draft, &model.Course{

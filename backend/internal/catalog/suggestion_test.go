@@ -69,6 +69,16 @@ func TestSuggestedNamesakesInTwoDepartmentsAreTwoEntries(t *testing.T) {
 	assert.Len(t, searchIDs(student, "Ali Hassan"), 2)
 }
 
+func TestSuggestedDepartmentTakesTheExistingSpelling(t *testing.T) {
+	campus := testserver.New(t).CreateCampus()
+	student := campus.NewStudent(campus.University)
+	body := JSON{"type": "professor", "name": "Ali Hassan", "department": "MATHEMATICS", "universityId": campus.University.ID}
+
+	entry := testserver.Decode[api.SuggestedEntry](student.Post("/suggestions", body))
+
+	assert.Equal(t, "Mathematics", student.GetProfessor(model.Professor{ID: entry.ID}).Department)
+}
+
 func TestSuggestedCourseCodeInAnyFormReturnsTheExistingCourse(t *testing.T) {
 	campus := testserver.New(t).CreateCampus()
 	student := campus.NewStudent(campus.University)

@@ -31,7 +31,7 @@ function ScaleOption({ scale, isSelected, onPress }: ScaleOptionProps): ReactEle
       </View>
       <View className="flex-row flex-wrap justify-between gap-x-1">
         {entries.map(([grade, points]) => (
-          <View key={grade} className="min-w-5">
+          <View key={grade}>
             <Text variant="small" weight="semibold" align="center">
               {grade}
             </Text>

@@ -3,7 +3,6 @@ package listing
 import (
 	"context"
 	"database/sql"
-	"fmt"
 
 	"gorm.io/gorm"
 
@@ -27,9 +26,6 @@ const selectListings = `
 	JOIN users ON users.id = listings.seller_id
 	LEFT JOIN seller_stats USING (seller_id)
 	ORDER BY listings.created_at DESC, listings.id DESC`
-
-// newestPage has a literal LIMIT: with a parameter, PostgreSQL would plan the statement again on each call.
-var newestPage = fmt.Sprintf("created_at DESC, id DESC LIMIT %d", pagetoken.PageSize+1)
 
 // Get returns a listing that the viewer may see.
 func (service *Service) Get(ctx context.Context, viewer *model.User, id string) (api.Listing, error) {
@@ -67,7 +63,7 @@ func (service *Service) queryPage(ctx context.Context, query *gorm.DB, page *str
 	if cursor != nil {
 		query = query.Where("(created_at, id) < (?, ?)", cursor.CreatedAt, cursor.ID)
 	}
-	listings, err := service.queryListings(ctx, query.Order(newestPage))
+	listings, err := service.queryListings(ctx, query.Order("created_at DESC, id DESC").Limit(pagetoken.PageSize+1))
 	if err != nil {
 		return api.ListingPage{}, err
 	}

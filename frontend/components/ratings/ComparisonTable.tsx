@@ -47,7 +47,7 @@ export function ComparisonTable({
       marksLeader: true,
     },
     {
-      title: t('reviews.wouldTakeAgain'),
+      title: t('ratings.takeAgain'),
       getValue: (professor) => getFigures(professor)?.takeAgainPct,
       format: formatPercent,
       max: 100,

@@ -1,3 +1,4 @@
+import { useSelector } from '@legendapp/state/react';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,7 @@ import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { buildEntryQuery, type Entry } from '../../services/ratings/entries';
 import { openReviewForm } from '../../services/ratings/navigation';
 import { buildReviewsQuery, DEFAULT_REVIEW_FILTERS } from '../../services/reviews/reviews';
+import { isOffline$ } from '../../stores/network';
 import { ReviewList } from '../reviews/ReviewList';
 import { Button } from '../ui/Button';
 import { Header } from '../ui/Header';
@@ -37,7 +39,9 @@ export function EntryLayout<Type extends Entry['type']>({
 }: EntryLayoutProps<Type>): ReactElement {
   const [filters, setFilters] = useState(DEFAULT_REVIEW_FILTERS);
   const entryQuery = useQuery(buildEntryQuery(type, id));
-  const reviewsQuery = usePagedQuery({ ...buildReviewsQuery(type, id, filters), keepsPreviousItems: true });
+  // Offline, the previous filter's items would stay on screen as the result.
+  const keepsPreviousItems = !useSelector(isOffline$);
+  const reviewsQuery = usePagedQuery({ ...buildReviewsQuery(type, id, filters), keepsPreviousItems });
   const entry = entryQuery.data;
 
   if (!entry || isRemoved(entryQuery)) {

@@ -97,3 +97,14 @@ test('Rate sends a guest to sign-in', async () => {
 
   await waitFor(() => expect(getCurrentRoute()?.name).toBe('SignIn'));
 });
+
+test('offline, a filter that is not cached shows no unfiltered reviews', async () => {
+  await openProfessor();
+  await screen.findByText(buildReview().text);
+  setOffline(true);
+
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Verified students' }));
+
+  expect(await screen.findByText('Not saved on this phone yet')).toBeOnTheScreen();
+  expect(screen.queryByText(buildReview().text)).not.toBeOnTheScreen();
+});

@@ -91,7 +91,12 @@ test('a draft survives a failed request and a restart', async () => {
 });
 
 test('a conflict turns the form into an edit and keeps the text', async () => {
-  const myReview = buildReview({ isMine: true, targetType: 'course', targetId: 'course-1' });
+  const myReview = buildReview({
+    isMine: true,
+    targetType: 'course',
+    targetId: 'course-1',
+    updatedAt: '2026-12-01T09:00:00Z',
+  });
   await fillCourseReview();
   server.onPost('/reviews').reply(409, { code: 'review_exists', review: myReview });
   server.onGet('/courses/course-1').reply(200, buildCourse({ myReview }));

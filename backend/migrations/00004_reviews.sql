@@ -83,8 +83,9 @@ CREATE FUNCTION round_percent(part_count bigint, total_count bigint) RETURNS int
     RETURN round(100.0 * part_count / nullif(total_count, 0));
 
 -- The mean after adding five scores of 3, so that few reviews cannot outrank many; NULL with no reviews.
+-- value_count is negative in the row that an upsert proposes when it subtracts reviews.
 CREATE FUNCTION weigh_mean(value_sum float8, value_count bigint) RETURNS float8 IMMUTABLE PARALLEL SAFE
-    RETURN (value_sum + 5 * 3) / (nullif(value_count, 0) + 5);
+    RETURN CASE WHEN value_count > 0 THEN (value_sum + 5 * 3) / (value_count + 5) END;
 
 -- One row for each entry: the totals of its visible reviews, and copies of the columns that its lists sort by.
 CREATE TABLE entry_stats (

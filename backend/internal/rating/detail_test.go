@@ -149,3 +149,17 @@ func TestCourseRanksProfessorsByTheirReviewsInThatCourse(t *testing.T) {
 		{ID: campus.Professor.ID, Name: "Lina Haddad", AvgQuality: 3, AvgDifficulty: 3, TakeAgainPct: 100, ReviewCount: 1},
 	}, professors)
 }
+
+func TestMergeMovesAnyNumberOfReviews(t *testing.T) {
+	campus := testserver.New(t).CreateCampus()
+	expectedCount := 0
+	for reviewCount := range 7 {
+		duplicate := campus.CreateProfessor(campus.University, "Leena Haddad")
+		campus.AddReviews(duplicate, slices.Repeat([]int{4}, reviewCount)...)
+		expectedCount += reviewCount
+
+		require.NoError(t, catalog.MergeEntries(campus.DB, api.EntryTypeProfessor, duplicate.ID, campus.Professor.ID))
+
+		assert.Equal(t, expectedCount, campus.NewGuest().GetProfessor(campus.Professor).ReviewCount)
+	}
+}

@@ -49,8 +49,10 @@ func (service *Service) SendCode(ctx context.Context, request api.SignInCodeRequ
 		return err
 	}
 	subject, body := composeCodeMail(code, request.Language)
+	// A client that disconnects must not cause a refund for a message that was delivered.
+	ctx = context.WithoutCancel(ctx)
 	if err := service.Mail.Send(ctx, email, subject, body); err != nil {
-		slog.ErrorContext(ctx, "sign-in code not sent", "error", err)
+		slog.ErrorContext(ctx, "sign-in code not sent", "error", errors.Join(err, service.refundCode(ctx, email, string(codeHash))))
 		return apperror.New(apperror.Unavailable, "mail_unavailable", "the mail server did not accept the message")
 	}
 	return nil
@@ -58,7 +60,7 @@ func (service *Service) SendCode(ctx context.Context, request api.SignInCodeRequ
 
 // storeCode applies the per-address throttle in the same statement, so parallel requests cannot pass it.
 func (service *Service) storeCode(ctx context.Context, email, codeHash string) error {
-	now, multiplier := service.Now(), service.Config.RateLimitMultiplier
+	now := service.Now()
 	result := service.DB.WithContext(ctx).Exec(`
 		INSERT INTO sign_in_codes AS stored (email, code_hash, attempt_count, sent_at, send_count, window_started_at)
 		VALUES (@email, @codeHash, 0, @now, 1, @now)
@@ -73,14 +75,27 @@ func (service *Service) storeCode(ctx context.Context, email, codeHash string) e
 			"codeHash":        codeHash,
 			"now":             now,
 			"windowStart":     now.Add(-sendWindow),
-			"resendThreshold": now.Add(-time.Duration(float64(resendDelay) / multiplier)),
-			"maxSends":        int64(math.Ceil(maxSendsPerWindow * multiplier)),
+			"resendThreshold": now.Add(-service.getResendDelay()),
+			"maxSends":        int64(math.Ceil(maxSendsPerWindow * service.Config.RateLimitMultiplier)),
 		})
 	if result.Error == nil && result.RowsAffected == 0 {
 		return apperror.New(apperror.RateLimited, "code_throttled",
 			"an address gets one code per %s and %d per %s", resendDelay, maxSendsPerWindow, sendWindow)
 	}
 	return result.Error
+}
+
+// refundCode invalidates a code that was not sent and removes it from the throttle, so that a mail
+// outage locks no address out. A code with an attempt stays counted, which bounds the guesses per hour.
+func (service *Service) refundCode(ctx context.Context, email, codeHash string) error {
+	return service.DB.WithContext(ctx).Exec(`
+		UPDATE sign_in_codes SET attempt_count = ?, send_count = send_count - 1, sent_at = ?
+		WHERE email = ? AND code_hash = ? AND attempt_count = 0`,
+		maxCodeAttempts, service.Now().Add(-service.getResendDelay()), email, codeHash).Error
+}
+
+func (service *Service) getResendDelay() time.Duration {
+	return time.Duration(float64(resendDelay) / service.Config.RateLimitMultiplier)
 }
 
 func composeCodeMail(code string, language *api.SignInCodeRequestLanguage) (subject, body string) {

@@ -143,3 +143,11 @@ func TestResponseDoesNotRevealWhetherAnAccountExists(t *testing.T) {
 	require.Equal(t, known.Status, unknown.Status)
 	assert.Equal(t, known.Body, unknown.Body)
 }
+
+func TestAddressIgnoresDirectionMarksAndDigitScript(t *testing.T) {
+	server := testserver.New(t)
+
+	sendCode(server, "\u200f\u202a٤٤١٠@example.edu\u202c").RequireSuccess()
+
+	verifyCode(server, "4410@example.edu", server.Mailbox.GetCode("4410@example.edu")).RequireSuccess()
+}

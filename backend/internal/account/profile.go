@@ -7,11 +7,9 @@ import (
 	_ "time/tzdata" // the binary validates IANA names on hosts without a zone database
 
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"zameel/api"
 	"zameel/internal/apperror"
-	"zameel/internal/database"
 	"zameel/internal/model"
 )
 
@@ -58,9 +56,9 @@ func BuildProfile(db *gorm.DB, user *model.User) (api.User, error) {
 func (service *Service) UpdateProfile(ctx context.Context, viewer *model.User, update api.UserUpdate) (api.User, error) {
 	var profile api.User
 	err := service.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		var user model.User
-		if err := tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).Take(&user, "id = ?", viewer.ID).Error; err != nil {
-			return database.MapNotFound(err, "user")
+		user, err := LockUser(tx, viewer.ID)
+		if err != nil {
+			return err
 		}
 		if err := setUniversity(tx, &user, update.UniversityID); err != nil {
 			return err
@@ -68,34 +66,29 @@ func (service *Service) UpdateProfile(ctx context.Context, viewer *model.User, u
 		if err := setTimezone(&user, update.Timezone, service.Now()); err != nil {
 			return err
 		}
-		model.SetIfPresent(&user.DisplayName, update.DisplayName)
+		if update.DisplayName != nil {
+			if user.DisplayName, err = normalizeDisplayName(*update.DisplayName); err != nil {
+				return err
+			}
+		}
 		model.SetIfPresent(&user.GpaScale, update.GpaScale)
 		model.SetIfPresent(&user.HasAssistantConsent, update.HasAssistantConsent)
 		model.SetIfPresent(&user.HasNotifications, update.HasNotifications)
 		if err := tx.Select("*").Updates(&user).Error; err != nil {
 			return err
 		}
-		var err error
 		profile, err = BuildProfile(tx, &user)
 		return err
 	})
 	return profile, err
 }
 
-// setUniversity also accepts the user's own pending suggestion, so that onboarding never dead-ends.
 func setUniversity(tx *gorm.DB, user *model.User, universityID *string) error {
 	if universityID == nil {
 		return nil
 	}
-	var matchCount int64
-	err := tx.Model(&model.University{}).
-		Where("id = ? AND (status = 'approved' OR status = 'pending' AND suggested_by_id = ?)", *universityID, user.ID).
-		Count(&matchCount).Error
-	if err == nil && matchCount == 0 {
-		return apperror.New(apperror.Invalid, "unknown_university", "universityId %s is not in the catalog", *universityID)
-	}
 	user.UniversityID = universityID
-	return err
+	return RequireSelectableUniversity(tx, user.ID, *universityID)
 }
 
 func setTimezone(user *model.User, timezone *string, now time.Time) error {

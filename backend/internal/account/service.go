@@ -3,13 +3,8 @@ package account
 
 import (
 	"context"
-	"strings"
 
-	netmail "net/mail"
-
-	"zameel/internal/apperror"
 	"zameel/internal/platform"
-	"zameel/internal/validation"
 )
 
 // Service implements the account operations.
@@ -34,15 +29,4 @@ func (service *Service) purgeExpired(ctx context.Context, _ string) error {
 		return err
 	}
 	return db.Exec("DELETE FROM sign_in_codes WHERE sent_at < ?", now.Add(-sendWindow)).Error
-}
-
-// NormalizeEmail returns the stored form of an address: trimmed and in lower case.
-func NormalizeEmail(input string) (string, error) {
-	email := strings.ToLower(validation.Trim(input))
-	address, err := netmail.ParseAddress(email)
-	_, domain, _ := strings.Cut(email, "@")
-	if err != nil || address.Address != email || !strings.Contains(domain, ".") {
-		return "", apperror.New(apperror.Invalid, "invalid_email", "email is not an e-mail address")
-	}
-	return email, nil
 }

@@ -8,9 +8,9 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"zameel/internal/account"
 	"zameel/internal/apperror"
 	"zameel/internal/assistant/openaichat"
-	"zameel/internal/database"
 	"zameel/internal/model"
 )
 
@@ -97,9 +97,9 @@ func deleteReservation(db *gorm.DB, reservation model.AssistantReservation) (was
 // runWithUserLock serializes one user's changes to the count, across replicas.
 func (service *Service) runWithUserLock(ctx context.Context, userID string, run func(tx *gorm.DB, user *model.User) error) error {
 	return service.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		var user model.User
-		if err := tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).Take(&user, "id = ?", userID).Error; err != nil {
-			return database.MapNotFound(err, "user")
+		user, err := account.LockUser(tx, userID)
+		if err != nil {
+			return err
 		}
 		return run(tx, &user)
 	})

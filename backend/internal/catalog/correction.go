@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"zameel/api"
+	"zameel/internal/account"
 	"zameel/internal/apperror"
 	"zameel/internal/database"
 	"zameel/internal/entrytext"
@@ -20,7 +21,7 @@ const maxOpenCorrections = 20
 func (service *Service) CreateCorrection(ctx context.Context, viewer *model.User, id string, request api.CorrectionRequest) (api.Correction, error) {
 	db := service.DB.WithContext(ctx)
 	err := db.Transaction(func(tx *gorm.DB) error {
-		if err := lockAccount(tx, viewer); err != nil {
+		if _, err := account.LockUser(tx, viewer.ID); err != nil {
 			return err
 		}
 		var ownIDs []string

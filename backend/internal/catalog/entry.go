@@ -77,8 +77,3 @@ func lockEntry(tx *gorm.DB, entryType api.EntryType, id string) (entry, error) {
 func updateEntry(tx *gorm.DB, entryType api.EntryType, id string, columns map[string]any) error {
 	return tx.Table(entryTables[entryType].name).Where("id = ?", id).Updates(columns).Error
 }
-
-// lockAccount serializes the catalog writes of one account, so that its limits hold under concurrency.
-func lockAccount(tx *gorm.DB, viewer *model.User) error {
-	return tx.Exec("SELECT FROM users WHERE id = ? FOR NO KEY UPDATE", viewer.ID).Error
-}

@@ -7,6 +7,7 @@ import (
 	"gorm.io/gorm"
 
 	"zameel/api"
+	"zameel/internal/account"
 	"zameel/internal/apperror"
 	"zameel/internal/entrytext"
 	"zameel/internal/model"
@@ -20,7 +21,7 @@ const maxPendingEntries = 20
 func (service *Service) CreateSuggestion(ctx context.Context, viewer *model.User, id string, suggestion api.Suggestion) (api.SuggestedEntry, error) {
 	var result entry
 	err := service.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if err := lockAccount(tx, viewer); err != nil {
+		if _, err := account.LockUser(tx, viewer.ID); err != nil {
 			return err
 		}
 		draft, row, err := buildPendingRow(tx, viewer, id, suggestion)
@@ -62,7 +63,10 @@ func buildPendingRow(tx *gorm.DB, viewer *model.User, id string, suggestion api.
 			Lat: &city.Lat, Lng: &city.Lng, Status: draft.Status, SuggestedByID: &viewer.ID,
 		}, err
 	}
-	if err := requireUsableUniversity(tx, viewer, suggestion.UniversityID); err != nil {
+	if suggestion.UniversityID == nil {
+		return entry{}, nil, apperror.NewInvalid("universityId is required for a professor or a course")
+	}
+	if err := account.RequireSelectableUniversity(tx, viewer.ID, *suggestion.UniversityID); err != nil {
 		return entry{}, nil, err
 	}
 	draft.UniversityID = *suggestion.UniversityID
@@ -79,20 +83,6 @@ func buildPendingRow(tx *gorm.DB, viewer *model.User, id string, suggestion api.
 		ID: id, UniversityID: draft.UniversityID, Code: draft.Code, CodeKey: textnorm.FoldCode(draft.Code),
 		Title: draft.Name, Status: draft.Status, SuggestedByID: &viewer.ID,
 	}, requireSearchable("code", draft.Code)
-}
-
-func requireUsableUniversity(tx *gorm.DB, viewer *model.User, universityID *string) error {
-	if universityID == nil {
-		return apperror.NewInvalid("universityId is required for a professor or a course")
-	}
-	var matchCount int64
-	err := tx.Model(&model.University{}).
-		Where("id = ? AND (status = 'approved' OR status = 'pending' AND suggested_by_id = ?)", *universityID, viewer.ID).
-		Count(&matchCount).Error
-	if err == nil && matchCount == 0 {
-		return apperror.New(apperror.Invalid, "unknown_university", "universityId %s is not in the catalog", *universityID)
-	}
-	return err
 }
 
 // findExistingEntry returns the entry that draft repeats, or nil when the viewer may add draft.

@@ -2,6 +2,7 @@ package chat
 
 import (
 	"context"
+	"time"
 
 	"gorm.io/gorm"
 
@@ -44,6 +45,11 @@ type chatRow struct {
 	SaleRating       *int
 }
 
+var chatOrder = pagetoken.NewestFirst[api.Chat]{
+	TimeColumn: "last_message_at", IDColumn: "id",
+	GetKey: func(chat api.Chat) (time.Time, string) { return chat.LastMessageAt, chat.ID },
+}
+
 // Get returns one of the viewer's chats.
 func (service *Service) Get(ctx context.Context, viewer *model.User, chatID string) (api.Chat, error) {
 	chats, err := service.queryChats(ctx, viewer, service.selectMemberships(viewer).Where("id = ?", chatID))
@@ -58,23 +64,12 @@ func (service *Service) Get(ctx context.Context, viewer *model.User, chatID stri
 
 // List returns the viewer's chats, latest message first. A seller does not see a chat that has no message.
 func (service *Service) List(ctx context.Context, viewer *model.User, filters api.ListChatsParams) (api.ChatPage, error) {
-	cursor, err := pagetoken.Decode[pagetoken.TimeCursor](service.PageTokens, filters.Page)
-	if err != nil {
-		return api.ChatPage{}, err
-	}
 	query := service.selectMemberships(viewer).Where("last_sequence > 0 OR member_id = buyer_id")
 	if filters.ListingID != nil {
 		query = query.Where("listing_id = ?", *filters.ListingID)
 	}
-	if cursor != nil {
-		query = query.Where("(last_message_at, id) < (?, ?)", cursor.CreatedAt, cursor.ID)
-	}
-	chats, err := service.queryChats(ctx, viewer, query.Order("last_message_at DESC, id DESC").Limit(pagetoken.PageSize+1))
-	if err != nil {
-		return api.ChatPage{}, err
-	}
-	items, nextPage, err := pagetoken.Paginate(service.PageTokens, chats, func(last api.Chat) pagetoken.TimeCursor {
-		return pagetoken.TimeCursor{CreatedAt: last.LastMessageAt, ID: last.ID}
+	items, nextPage, err := chatOrder.LoadPage(service.PageTokens, filters.Page, query, func(query *gorm.DB) ([]api.Chat, error) {
+		return service.queryChats(ctx, viewer, query)
 	})
 	return api.ChatPage{Items: items, NextPage: nextPage}, err
 }

@@ -8,7 +8,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"zameel/api"
-	"zameel/internal/database"
+	"zameel/internal/account"
 	"zameel/internal/model"
 	"zameel/internal/platform"
 )
@@ -38,9 +38,9 @@ func (service *Service) ApplyOperations(ctx context.Context, viewer *model.User,
 	var newOutcomes []model.GpaOperation
 	err := service.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		// The lock on the user serializes batches, including the first, which has no record to lock.
-		var user model.User
-		if err := tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).Take(&user, "id = ?", viewer.ID).Error; err != nil {
-			return database.MapNotFound(err, "user")
+		user, err := account.LockUser(tx, viewer.ID)
+		if err != nil {
+			return err
 		}
 		record, err := loadRecord(tx, &user)
 		if err != nil {

@@ -3,10 +3,12 @@ package listing
 import (
 	"context"
 	"database/sql"
+	"time"
 
 	"gorm.io/gorm"
 
 	"zameel/api"
+	"zameel/internal/account"
 	"zameel/internal/apperror"
 	"zameel/internal/model"
 	"zameel/internal/pagetoken"
@@ -27,11 +29,16 @@ const selectListings = `
 	LEFT JOIN seller_stats USING (seller_id)
 	ORDER BY listings.created_at DESC, listings.id DESC`
 
+var listingOrder = pagetoken.NewestFirst[api.Listing]{
+	TimeColumn: "created_at", IDColumn: "id",
+	GetKey: func(listing api.Listing) (time.Time, string) { return listing.CreatedAt, listing.ID },
+}
+
 // Get returns a listing that the viewer may see.
 func (service *Service) Get(ctx context.Context, viewer *model.User, id string) (api.Listing, error) {
 	query := service.DB.Table("listings").Where("id = ?", id)
 	if !viewer.IsModerator() {
-		query = excludeBlockedSellers(query, viewer).Where("NOT is_hidden OR seller_id = ?", viewer.NullableID())
+		query = account.ExcludeBlockedUsers(query, viewer, "seller_id").Where("NOT is_hidden OR seller_id = ?", viewer.NullableID())
 	}
 	listings, err := service.queryListings(ctx, query)
 	if err != nil {
@@ -48,27 +55,9 @@ func (service *Service) ListOwn(ctx context.Context, viewer *model.User, page *s
 	return service.queryPage(ctx, service.DB.Table("listings").Where("seller_id = ?", viewer.ID), page)
 }
 
-func excludeBlockedSellers(query *gorm.DB, viewer *model.User) *gorm.DB {
-	if viewer == nil {
-		return query
-	}
-	return query.Where("NOT EXISTS (SELECT 1 FROM blocks WHERE blocker_id = ? AND blocked_id = seller_id)", viewer.ID)
-}
-
 func (service *Service) queryPage(ctx context.Context, query *gorm.DB, page *string) (api.ListingPage, error) {
-	cursor, err := pagetoken.Decode[pagetoken.TimeCursor](service.PageTokens, page)
-	if err != nil {
-		return api.ListingPage{}, err
-	}
-	if cursor != nil {
-		query = query.Where("(created_at, id) < (?, ?)", cursor.CreatedAt, cursor.ID)
-	}
-	listings, err := service.queryListings(ctx, query.Order("created_at DESC, id DESC").Limit(pagetoken.PageSize+1))
-	if err != nil {
-		return api.ListingPage{}, err
-	}
-	items, nextPage, err := pagetoken.Paginate(service.PageTokens, listings, func(last api.Listing) pagetoken.TimeCursor {
-		return pagetoken.TimeCursor{CreatedAt: last.CreatedAt, ID: last.ID}
+	items, nextPage, err := listingOrder.LoadPage(service.PageTokens, page, query, func(query *gorm.DB) ([]api.Listing, error) {
+		return service.queryListings(ctx, query)
 	})
 	return api.ListingPage{Items: items, NextPage: nextPage}, err
 }

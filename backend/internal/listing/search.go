@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"zameel/api"
+	"zameel/internal/account"
 	"zameel/internal/apperror"
 	"zameel/internal/database"
 	"zameel/internal/model"
@@ -19,7 +20,7 @@ const soldRetention = 7 * 24 * time.Hour
 
 // Search returns one page of the public listings that match every given filter, newest first.
 func (service *Service) Search(ctx context.Context, viewer *model.User, filters api.ListListingsParams) (api.ListingPage, error) {
-	query := excludeBlockedSellers(service.DB.Table("listings"), viewer).
+	query := account.ExcludeBlockedUsers(service.DB.Table("listings"), viewer, "seller_id").
 		Where("NOT is_hidden").
 		Where("sold_at IS NULL OR sold_at > ?", service.Now().Add(-soldRetention))
 	if filters.UniversityID != nil {

@@ -2,6 +2,7 @@ package moderation
 
 import (
 	"context"
+	"time"
 
 	"gorm.io/gorm/clause"
 
@@ -10,6 +11,11 @@ import (
 	"zameel/internal/model"
 	"zameel/internal/pagetoken"
 )
+
+var blockOrder = pagetoken.NewestFirst[api.BlockedUser]{
+	TimeColumn: "blocks.created_at", IDColumn: "blocks.blocked_id",
+	GetKey: func(user api.BlockedUser) (time.Time, string) { return user.BlockedAt, user.ID },
+}
 
 // BlockUser blocks userID for the viewer. Blocking twice changes nothing.
 func (service *Service) BlockUser(ctx context.Context, viewer *model.User, userID string) error {
@@ -27,25 +33,10 @@ func (service *Service) UnblockUser(ctx context.Context, viewer *model.User, use
 
 // ListBlockedUsers returns one page of the viewer's blocks, newest first.
 func (service *Service) ListBlockedUsers(ctx context.Context, viewer *model.User, pageToken *string) (api.BlockedUserPage, error) {
-	cursor, err := pagetoken.Decode[pagetoken.TimeCursor](service.PageTokens, pageToken)
-	if err != nil {
-		return api.BlockedUserPage{}, err
-	}
 	query := service.DB.WithContext(ctx).Table("blocks").
 		Select("users.id, users.display_name, blocks.created_at AS blocked_at").
 		Joins("JOIN users ON users.id = blocks.blocked_id").
-		Where("blocks.blocker_id = ?", viewer.ID).
-		Order("blocks.created_at DESC, blocks.blocked_id DESC").
-		Limit(pagetoken.PageSize + 1)
-	if cursor != nil {
-		query = query.Where("(blocks.created_at, blocks.blocked_id) < (?, ?)", cursor.CreatedAt, cursor.ID)
-	}
-	users := []api.BlockedUser{}
-	if err := query.Scan(&users).Error; err != nil {
-		return api.BlockedUserPage{}, err
-	}
-	users, nextPage, err := pagetoken.Paginate(service.PageTokens, users, func(last api.BlockedUser) pagetoken.TimeCursor {
-		return pagetoken.TimeCursor{CreatedAt: last.BlockedAt, ID: last.ID}
-	})
+		Where("blocks.blocker_id = ?", viewer.ID)
+	users, nextPage, err := blockOrder.LoadPage(service.PageTokens, pageToken, query, pagetoken.ScanRows)
 	return api.BlockedUserPage{Items: users, NextPage: nextPage}, err
 }

@@ -66,23 +66,15 @@ func (row notificationRow) toNotification() api.Notification {
 	return notification
 }
 
+var notificationOrder = pagetoken.NewestFirst[notificationRow]{
+	TimeColumn: "created_at", IDColumn: "id",
+	GetKey: func(row notificationRow) (time.Time, string) { return row.CreatedAt, row.ID },
+}
+
 // List returns one page of the viewer's notifications, newest first.
 func (service *Service) List(ctx context.Context, viewer *model.User, pageToken *string) (api.NotificationPage, error) {
-	cursor, err := pagetoken.Decode[pagetoken.TimeCursor](service.PageTokens, pageToken)
-	if err != nil {
-		return api.NotificationPage{}, err
-	}
-	query := service.queryVisible(ctx, viewer).Select(detailColumns).Order("created_at DESC, id DESC").Limit(pagetoken.PageSize + 1)
-	if cursor != nil {
-		query = query.Where("(created_at, id) < (?, ?)", cursor.CreatedAt, cursor.ID)
-	}
-	var rows []notificationRow
-	if err := query.Scan(&rows).Error; err != nil {
-		return api.NotificationPage{}, err
-	}
-	rows, nextPage, err := pagetoken.Paginate(service.PageTokens, rows, func(row notificationRow) pagetoken.TimeCursor {
-		return pagetoken.TimeCursor{CreatedAt: row.CreatedAt, ID: row.ID}
-	})
+	query := service.queryVisible(ctx, viewer).Select(detailColumns)
+	rows, nextPage, err := notificationOrder.LoadPage(service.PageTokens, pageToken, query, pagetoken.ScanRows)
 	page := api.NotificationPage{Items: make([]api.Notification, len(rows)), NextPage: nextPage}
 	for index, row := range rows {
 		page.Items[index] = row.toNotification()

@@ -8,19 +8,12 @@ import (
 	"encoding/base64"
 	"encoding/json"
 	"fmt"
-	"time"
 
 	"zameel/internal/apperror"
 )
 
 // PageSize is the number of items in a page. Queries fetch PageSize+1 rows to detect a next page.
 const PageSize = 20
-
-// TimeCursor is the position in a list that is ordered by (created_at, id).
-type TimeCursor struct {
-	CreatedAt time.Time
-	ID        string
-}
 
 // Codec encrypts and decrypts cursors.
 type Codec struct {

@@ -7,6 +7,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"zameel/api"
+	"zameel/internal/account"
 	"zameel/internal/apperror"
 	"zameel/internal/model"
 	"zameel/internal/review"
@@ -28,6 +29,9 @@ func (service *Service) ListSaved(ctx context.Context, user *model.User) (api.Sa
 // Save adds an entry to the user's saved list. Saving it again changes nothing.
 func (service *Service) Save(ctx context.Context, user *model.User, entryType api.SavedEntryType, id string) error {
 	return service.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if _, err := account.LockUser(tx, user.ID); err != nil {
+			return err
+		}
 		target, err := review.LockTarget(tx, user, api.EntryType(entryType), id)
 		if err != nil {
 			return err

@@ -7,6 +7,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"zameel/api"
+	"zameel/internal/account"
 	"zameel/internal/apperror"
 	"zameel/internal/database"
 	"zameel/internal/model"
@@ -87,5 +88,5 @@ func (service *Service) selectComments(ctx context.Context, viewer *model.User) 
 		Select("comments.*, users.display_name AS author_name").
 		Joins("JOIN users ON users.id = comments.author_id").
 		Where("(comments.status = 'visible' OR comments.author_id = ?)", viewer.NullableID())
-	return excludeBlockedAuthors(query, viewer)
+	return account.ExcludeBlockedUsers(query, viewer, "author_id")
 }

@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 
 	"zameel/api"
+	"zameel/internal/account"
 	"zameel/internal/model"
 	"zameel/internal/pagetoken"
 )
@@ -29,20 +30,12 @@ func (service *Service) selectPosts(ctx context.Context, viewer *model.User) *go
 	return service.DB.WithContext(ctx).Table("?", gorm.Expr(postTables)).Select(postColumns, viewer.NullableID(), viewer.NullableID())
 }
 
-// excludeBlockedAuthors filters the one table of query that has an author_id column.
-func excludeBlockedAuthors(query *gorm.DB, viewer *model.User) *gorm.DB {
-	if viewer == nil {
-		return query
-	}
-	return query.Where("NOT EXISTS (SELECT FROM blocks WHERE blocker_id = ? AND blocked_id = author_id)", viewer.ID)
-}
-
 // filterReadablePosts keeps the posts that viewer may open.
 func filterReadablePosts(query *gorm.DB, viewer *model.User) *gorm.DB {
 	if !viewer.IsModerator() {
 		query = query.Where("(posts.status = 'visible' OR posts.author_id = ?)", viewer.NullableID())
 	}
-	return excludeBlockedAuthors(query, viewer)
+	return account.ExcludeBlockedUsers(query, viewer, "author_id")
 }
 
 // scanPosts reads rows without GORM's reflection, because the timeline is the most requested list.

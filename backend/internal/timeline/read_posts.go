@@ -2,18 +2,25 @@ package timeline
 
 import (
 	"context"
+	"time"
 
 	"gorm.io/gorm"
 
 	"zameel/api"
+	"zameel/internal/account"
 	"zameel/internal/apperror"
 	"zameel/internal/model"
 	"zameel/internal/pagetoken"
 )
 
+var postOrder = pagetoken.NewestFirst[api.Post]{
+	TimeColumn: "posts.created_at", IDColumn: "posts.id",
+	GetKey: func(post api.Post) (time.Time, string) { return post.CreatedAt, post.ID },
+}
+
 // ListPosts returns one page of the timeline of a university, or of all universities.
 func (service *Service) ListPosts(ctx context.Context, viewer *model.User, params api.ListPostsParams) (api.PostPage, error) {
-	query := excludeBlockedAuthors(service.selectPosts(ctx, viewer), viewer)
+	query := account.ExcludeBlockedUsers(service.selectPosts(ctx, viewer), viewer, "author_id")
 	if params.UniversityID == nil {
 		return service.readPostPage(query.Where("posts.status = 'visible'"), params.Page)
 	}
@@ -49,19 +56,8 @@ func (service *Service) getVisiblePost(ctx context.Context, viewer *model.User, 
 }
 
 func (service *Service) readPostPage(query *gorm.DB, pageToken *string) (api.PostPage, error) {
-	cursor, err := pagetoken.Decode[pagetoken.TimeCursor](service.PageTokens, pageToken)
-	if err != nil {
-		return api.PostPage{}, err
-	}
-	if cursor != nil {
-		query = query.Where("(posts.created_at, posts.id) < (?, ?)", cursor.CreatedAt, cursor.ID)
-	}
-	posts, err := scanPosts(query.Order("posts.created_at DESC, posts.id DESC").Limit(pagetoken.PageSize+1), service.Now())
-	if err != nil {
-		return api.PostPage{}, err
-	}
-	items, nextPage, err := pagetoken.Paginate(service.PageTokens, posts, func(post api.Post) pagetoken.TimeCursor {
-		return pagetoken.TimeCursor{CreatedAt: post.CreatedAt, ID: post.ID}
+	items, nextPage, err := postOrder.LoadPage(service.PageTokens, pageToken, query, func(query *gorm.DB) ([]api.Post, error) {
+		return scanPosts(query, service.Now())
 	})
 	return api.PostPage{Items: items, NextPage: nextPage}, err
 }

@@ -18,6 +18,10 @@ func (service *Service) CreatePost(ctx context.Context, viewer *model.User, id s
 	}
 	post, err := parsePostRequest(request, service.Now())
 	if err != nil {
+		// The pollClosesAt of a retry can have become too early since the first request.
+		if stored, lookupErr := service.GetPost(ctx, viewer, id); lookupErr == nil {
+			return stored, nil
+		}
 		return api.Post{}, err
 	}
 	post.ID, post.AuthorID, post.UniversityID = id, viewer.ID, *viewer.UniversityID

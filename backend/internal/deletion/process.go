@@ -62,10 +62,14 @@ func (service *Service) deleteAccount(ctx context.Context, user model.User) erro
 		}
 		// The condition fails if the request was cancelled, or cancelled and made again, since user was read.
 		result := tx.Exec("DELETE FROM users WHERE id = ? AND deletion_requested_at = ?", user.ID, user.DeletionRequestedAt)
-		if result.Error == nil && result.RowsAffected == 0 {
+		if result.Error != nil {
+			return result.Error
+		}
+		if result.RowsAffected == 0 {
 			return ErrNoRequest
 		}
-		return result.Error
+		// An anonymised chat is kept for its other member only.
+		return tx.Exec("DELETE FROM chats WHERE buyer_id IS NULL AND seller_id IS NULL").Error
 	})
 	if err == nil {
 		service.Events.RevalidateSessions(ctx, user.ID)

@@ -35,8 +35,10 @@ type cursor struct {
 // List returns a page of the visible reviews of one entry.
 func (service *Service) List(ctx context.Context, viewer *model.User, params api.ListReviewsParams) (api.ReviewPage, error) {
 	db := service.DB.WithContext(ctx)
-	query := selectRows(db, viewer).Where("reviews.status = 'visible' AND target_id = (SELECT id FROM (?) target)",
-		SelectVisibleTarget(viewer, params.TargetType, params.TargetID))
+	// A moderator can open a pending entry but not its review, which only the suggester can have written.
+	query := selectRows(db, viewer).Where(`reviews.status = 'visible'
+		AND target_id = (SELECT id FROM (?) target WHERE target.status = 'approved' OR suggested_by_id = ?)`,
+		SelectVisibleTarget(viewer, params.TargetType, params.TargetID), viewer.NullableID())
 	if params.CourseID != nil {
 		query = query.Where("course_id = ? AND courses.status = 'approved'", *params.CourseID)
 	}

@@ -15,7 +15,7 @@ import (
 )
 
 // Update edits the author's review. It never changes the status, and it changes updated_at only
-// with the content, because a new updated_at lets students report the review again.
+// with the content.
 func (service *Service) Update(ctx context.Context, author *model.User, id string, update api.ReviewUpdate) (response api.Review, err error) {
 	err = service.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		// A merge locks its courses before their reviews, so this transaction does too.

@@ -7,6 +7,7 @@ info:
     `student` (signed in and not suspended) or `moderator`.
     `x-rate-limit` is the number of requests per minute for one account; writes default to 60.
     Strings in a JSON body are trimmed before validation, and unknown properties are ignored.
+    An empty query parameter equals an absent one, unless its description says otherwise.
 paths:
   /healthz:
     get:

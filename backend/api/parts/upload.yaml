@@ -9,6 +9,8 @@ paths:
       x-access: student
       x-rate-limit: 30
       x-max-body-bytes: 836000
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
       requestBody:
         required: true
         content:

@@ -34,8 +34,6 @@ const insertMessage = `
 // Send stores a message, then publishes it to both members and notifies the recipient.
 // For a resend it does none of that, and returns the stored message with isResend set.
 func (service *Service) Send(ctx context.Context, viewer *model.User, event api.ChatSendEvent) (message api.Message, isResend bool, err error) {
-	// A socket that closes after the commit must not cancel the delivery.
-	deliveryContext := context.WithoutCancel(ctx)
 	var stored struct {
 		api.Message
 		RecipientID string
@@ -52,8 +50,8 @@ func (service *Service) Send(ctx context.Context, viewer *model.User, event api.
 		return api.Message{}, false, err
 	}
 
-	service.Events.PublishToUsers(deliveryContext, []string{stored.RecipientID, viewer.ID}, MessageEvent, stored.Message)
-	service.notifications.Notify(deliveryContext, notification.Notice{
+	service.Events.PublishToUsers(ctx, []string{stored.RecipientID, viewer.ID}, MessageEvent, stored.Message)
+	service.notifications.Notify(ctx, notification.Notice{
 		RecipientID: stored.RecipientID, ActorID: viewer.ID, Kind: api.NotificationKindMessage,
 		SubjectType: api.NotificationSubjectTypeMessage, SubjectID: stored.ID,
 	})

@@ -13,6 +13,7 @@ import (
 const (
 	foreignKeyViolation = "23503"
 	uniqueViolation     = "23505"
+	deadlockDetected    = "40P01"
 )
 
 // IsUniqueViolation reports whether err is a violation of the named unique constraint or index.
@@ -25,6 +26,12 @@ func IsUniqueViolation(err error, constraintName string) bool {
 func IsForeignKeyViolation(err error) bool {
 	postgresError, ok := errors.AsType[*pgconn.PgError](err)
 	return ok && postgresError.Code == foreignKeyViolation
+}
+
+// IsDeadlock reports whether PostgreSQL rolled the transaction back to end a deadlock.
+func IsDeadlock(err error) bool {
+	postgresError, ok := errors.AsType[*pgconn.PgError](err)
+	return ok && postgresError.Code == deadlockDetected
 }
 
 // MapNotFound turns GORM's record-not-found error into the client error for resourceName.

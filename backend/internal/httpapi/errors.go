@@ -48,5 +48,8 @@ func mapError(route string, err error) (int, api.Error) {
 		return statusClientClosedRequest, api.Error{Code: "cancelled", Message: "the client cancelled the request"}
 	}
 	slog.Error("request failed", "route", route, "error", err)
+	if database.IsDeadlock(err) || errors.Is(err, context.DeadlineExceeded) {
+		return http.StatusServiceUnavailable, api.Error{Code: "busy", Message: "the request timed out or conflicted with another; retry"}
+	}
 	return http.StatusInternalServerError, api.Error{Code: "internal", Message: "internal server error"}
 }

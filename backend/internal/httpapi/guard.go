@@ -67,7 +67,11 @@ func (server *Server) authenticate(c *gin.Context) error {
 }
 
 func getBearerToken(c *gin.Context) string {
-	return strings.TrimPrefix(c.GetHeader("Authorization"), "Bearer ")
+	header := c.GetHeader("Authorization")
+	if scheme, token, _ := strings.Cut(header, " "); strings.EqualFold(scheme, "Bearer") {
+		return token
+	}
+	return header
 }
 
 func checkAccess(viewer *model.User, access accessLevel) error {

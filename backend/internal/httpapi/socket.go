@@ -81,7 +81,8 @@ func (session socketSession) isRevoked(ctx context.Context) bool {
 }
 
 func (session socketSession) handleFrame(ctx context.Context, connection *realtime.Connection, payload []byte) {
-	ctx, cancel := context.WithTimeout(ctx, requestTimeout)
+	// A connection that closes must not cancel a frame between its commit and its delivery.
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), requestTimeout)
 	defer cancel()
 
 	var frame clientFrame

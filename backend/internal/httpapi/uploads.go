@@ -10,7 +10,7 @@ import (
 const imageCacheControl = "private, max-age=31536000, immutable"
 
 func (server *Server) CreateUpload(ctx context.Context, request CreateUploadRequestObject) (CreateUploadResponseObject, error) {
-	created, err := server.uploads.Create(ctx, getViewer(ctx), request.Body)
+	created, err := server.uploads.Create(ctx, getViewer(ctx), server.newRowID(ctx, request.Params.IdempotencyKey), request.Body)
 	return CreateUpload201JSONResponse(created), err
 }
 

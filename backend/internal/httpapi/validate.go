@@ -6,6 +6,7 @@ import (
 	"io"
 	"net/http"
 	"net/url"
+	"slices"
 	"strings"
 	"unicode/utf8"
 
@@ -52,6 +53,7 @@ func validateParameters(c *gin.Context, operation operation) error {
 	if err != nil || strings.ContainsRune(query, 0) || !utf8.ValidString(query) {
 		return apperror.NewInvalid("the query string is not UTF-8 text without NUL characters")
 	}
+	removeEmptyParameters(c.Request.URL, operation)
 	input := &openapi3filter.RequestValidationInput{Request: c.Request, PathParams: map[string]string{}, Options: parameterOptions}
 	for _, parameter := range c.Params {
 		input.PathParams[parameter.Key] = parameter.Value
@@ -62,4 +64,15 @@ func validateParameters(c *gin.Context, operation operation) error {
 		}
 	}
 	return nil
+}
+
+// removeEmptyParameters makes "?sort=" equal to no sort, unless the contract gives the empty value a meaning.
+func removeEmptyParameters(requestURL *url.URL, operation operation) {
+	query := requestURL.Query()
+	for _, parameter := range operation.Parameters {
+		if name := parameter.Value.Name; !parameter.Value.AllowEmptyValue && slices.Equal(query[name], []string{""}) {
+			query.Del(name)
+			requestURL.RawQuery = query.Encode()
+		}
+	}
 }

@@ -28,20 +28,23 @@ const (
 // decodeSemaphore bounds the memory and the CPU that images take, for the whole process.
 var decodeSemaphore = make(chan struct{}, max(1, runtime.GOMAXPROCS(0)/2))
 
-// Create validates and stores the part of form that is named "file".
-func (service *Service) Create(ctx context.Context, viewer *model.User, form *multipart.Reader) (api.Upload, error) {
+// Create validates and stores the part of form that is named "file". A retry with the same
+// requestID and file returns the same URL.
+func (service *Service) Create(ctx context.Context, viewer *model.User, requestID string, form *multipart.Reader) (api.Upload, error) {
 	content, err := readFilePart(form)
 	if err != nil {
 		return api.Upload{}, err
 	}
-	if err := service.checkQuota(ctx, viewer.ID); err != nil {
+	// The ID depends on the content, so a retry can rewrite the files that an interrupted request left incomplete.
+	id := uuid.NewSHA1(uuid.MustParse(requestID), content).String()
+	if err := service.checkQuota(ctx, viewer.ID, id); err != nil {
 		return api.Upload{}, err
 	}
 	files, err := convertImage(ctx, content)
 	if err != nil {
 		return api.Upload{}, err
 	}
-	url, err := service.storeFiles(ctx, viewer.ID, files)
+	url, err := service.storeFiles(ctx, viewer.ID, id, files)
 	return api.Upload{URL: url}, err
 }
 
@@ -51,7 +54,7 @@ func (service *Service) StoreImage(ctx context.Context, ownerID string, picture 
 	if err != nil {
 		return "", err
 	}
-	return service.storeFiles(ctx, ownerID, files)
+	return service.storeFiles(ctx, ownerID, uuid.NewString(), files)
 }
 
 func readFilePart(form *multipart.Reader) ([]byte, error) {
@@ -72,10 +75,10 @@ func readFilePart(form *multipart.Reader) ([]byte, error) {
 	return content, nil
 }
 
-func (service *Service) checkQuota(ctx context.Context, ownerID string) error {
+func (service *Service) checkQuota(ctx context.Context, ownerID, id string) error {
 	var unattachedCount int64
 	err := service.DB.WithContext(ctx).Model(&model.Upload{}).
-		Where("owner_id = ? AND expires_at IS NOT NULL", ownerID).Count(&unattachedCount).Error
+		Where("owner_id = ? AND expires_at IS NOT NULL AND id <> ?", ownerID, id).Count(&unattachedCount).Error
 	if err == nil && float64(unattachedCount) >= maxUnattachedCount*service.Config.RateLimitMultiplier {
 		return apperror.New(apperror.RateLimited, "too_many_uploads", "the account has %d unattached uploads", unattachedCount)
 	}
@@ -99,15 +102,20 @@ func convertImage(ctx context.Context, content []byte) (map[Variant][]byte, erro
 	return encodeVariants(picture)
 }
 
-func (service *Service) storeFiles(ctx context.Context, ownerID string, files map[Variant][]byte) (string, error) {
-	row := model.Upload{ID: uuid.NewString(), OwnerID: &ownerID, ExpiresAt: new(service.Now().Add(unattachedLifetime))}
-	if err := service.DB.WithContext(ctx).Create(&row).Error; err != nil {
+func (service *Service) storeFiles(ctx context.Context, ownerID, id string, files map[Variant][]byte) (string, error) {
+	now := service.Now()
+	// A retry renews an unattached upload, so that the sweep does not delete its row while its files are written.
+	err := service.DB.WithContext(ctx).Exec(`
+		INSERT INTO uploads (id, owner_id, expires_at, created_at) VALUES (?, ?, ?, ?)
+		ON CONFLICT (id) DO UPDATE SET expires_at = excluded.expires_at, item_id = NULL WHERE uploads.expires_at IS NOT NULL`,
+		id, ownerID, now.Add(unattachedLifetime), now).Error
+	if err != nil {
 		return "", err
 	}
 	for variant, content := range files {
-		if err := writeFile(service.getPath(row.ID, variant), content); err != nil {
-			return "", errors.Join(mapStorageError(err), service.deleteUploads(ctx, "id = ?", row.ID))
+		if err := writeFile(service.getPath(id, variant), content); err != nil {
+			return "", errors.Join(mapStorageError(err), service.deleteUploads(ctx, "id = ? AND item_id IS NULL", id))
 		}
 	}
-	return urlPrefix + row.ID, nil
+	return urlPrefix + id, nil
 }

@@ -42,11 +42,12 @@ func (service *Service) getPath(id string, variant Variant) string {
 	return filepath.Join(service.Config.UploadDir, id[:2], id+string(variant))
 }
 
+// writeFile does not truncate: an existing file has the same content, and a request may be reading it.
 func writeFile(path string, content []byte) error {
 	if err := os.MkdirAll(filepath.Dir(path), 0o750); err != nil {
 		return err
 	}
-	file, err := os.OpenFile(path, os.O_WRONLY|os.O_CREATE|os.O_EXCL, 0o640)
+	file, err := os.OpenFile(path, os.O_WRONLY|os.O_CREATE, 0o640)
 	if err != nil {
 		return err
 	}

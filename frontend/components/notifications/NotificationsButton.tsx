@@ -12,7 +12,7 @@ export function NotificationsButton(): ReactElement {
     <IconButton
       icon="notifications-outline"
       label={t('notifications.title')}
-      badgeCount={useUnreadNotificationCount()}
+      badgeCount={useUnreadNotificationCount().data}
       onPress={() => runSignedIn(() => navigation.navigate('Notifications'))}
     />
   );

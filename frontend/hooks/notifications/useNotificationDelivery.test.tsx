@@ -1,7 +1,9 @@
-import { waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 import { fakeNotifier } from '../../dev/fakes/notifier';
+import { navigationRef } from '../../services/navigation';
 import { checkForAlerts, checkInBackground } from '../../services/notifications/alerts';
 import type { Notifier } from '../../services/notifications/notifier';
+import { openTarget } from '../../services/notifications/targets';
 import { emitServerEvent } from '../../tests/fakeSocket';
 import { buildNotification, mockNotifications } from '../../tests/notifications';
 import { buildUser, closeApp, getCurrentRoute, getSentBodies, renderApp } from '../../tests/renderApp';
@@ -98,4 +100,34 @@ test('the device token is saved once alerts are allowed', async () => {
   await startApp({ notifier: { getDeviceToken: async () => deviceToken } });
 
   await waitFor(() => expect(getSentBodies('put', '/me/device-token')).toEqual([deviceToken]));
+});
+
+test('the badge is not cleared while the unread count loads', async () => {
+  const setBadgeCount = jest.fn(fakeNotifier.setBadgeCount);
+  mockNotifications([buildNotification()]);
+
+  await renderApp('Profile', { user: buildUser(), device: { notifier: { ...fakeNotifier, setBadgeCount } } });
+
+  await waitFor(() => expect(setBadgeCount).toHaveBeenCalledWith(1));
+  expect(setBadgeCount).not.toHaveBeenCalledWith(0);
+});
+
+test('the background check is not unregistered while the permission loads', async () => {
+  const setBackgroundCheck = jest.fn(fakeNotifier.setBackgroundCheck);
+
+  await startApp({ notifier: { setBackgroundCheck } });
+
+  await waitFor(() => expect(setBackgroundCheck.mock.calls).toEqual([[true]]));
+});
+
+test.each([
+  ['another chat opens above the open one', 'chat-2', ['chat-1', 'chat-2']],
+  ['the open chat is not opened twice', 'chat-1', ['chat-1']],
+])('%s', async (_name, targetId, expectedIds) => {
+  await startApp({ route: 'Chat', params: { id: 'chat-1' } });
+
+  act(() => openTarget({ targetType: 'chat', targetId }));
+
+  const chatRoutes = navigationRef.getRootState()?.routes.filter(({ name }) => name === 'Chat');
+  expect(chatRoutes?.map(({ params }) => params)).toEqual(expectedIds.map((id) => ({ id })));
 });

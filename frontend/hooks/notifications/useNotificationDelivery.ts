@@ -73,20 +73,24 @@ function useOpenOnTap(isSignedIn: boolean): void {
 export function useNotificationDelivery(): void {
   const user = useUser();
   const userId = user?.id;
-  const unreadCount = useUnreadNotificationCount();
+  const { data: unreadCount = 0, isSuccess, fetchStatus } = useUnreadNotificationCount();
+  const isCountCurrent = !user || (isSuccess && fetchStatus === 'idle');
   const isOffline = useIsOffline();
-  const isAlerting = useAlertPermission() === 'granted' && user?.hasNotifications === true;
+  const permission = useAlertPermission();
+  const isAlerting = permission === 'granted' && user?.hasNotifications === true;
 
   useServerEvents();
   useReadOnOpen(unreadCount > 0);
   useOpenOnTap(user !== null);
 
   useEffect(() => {
-    getDevice().notifier.setBadgeCount(unreadCount).catch(ignoreFailure);
-  }, [unreadCount, isAlerting]);
+    // A missing or cached 0 would remove the alerts that the background check raised.
+    if (isCountCurrent) getDevice().notifier.setBadgeCount(unreadCount).catch(ignoreFailure);
+  }, [unreadCount, isCountCurrent, isAlerting]);
   useEffect(() => {
-    getDevice().notifier.setBackgroundCheck(isAlerting).catch(ignoreFailure);
-  }, [isAlerting]);
+    // Unregistering while the permission loads would race with the registration that follows it.
+    if (permission) getDevice().notifier.setBackgroundCheck(isAlerting).catch(ignoreFailure);
+  }, [permission, isAlerting]);
   useEffect(() => {
     if (isAlerting && !isOffline) saveDeviceToken().catch(ignoreFailure);
   }, [isAlerting, isOffline, userId]);

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { api } from '../../services/api/client';
 import type { Schemas } from '../../services/api/types';
 import { queryClient } from '../../services/queryClient';
@@ -18,14 +18,14 @@ export function useNotifications(): PagedQuery<Notification> {
   });
 }
 
-export function useUnreadNotificationCount(): number {
-  const { data } = useQuery({
+export function useUnreadNotificationCount(): UseQueryResult<number> {
+  return useQuery({
     queryKey: ['notifications', 'unread-count'],
     queryFn: ({ signal }) => api.get('/notifications/unread-count', { signal }),
+    select: ({ count }) => count,
     enabled: useUser() !== null,
     staleTime: 0,
   });
-  return data?.count ?? 0;
 }
 
 export function refetchNotifications(): Promise<void> {

@@ -17,6 +17,7 @@ export type Notifier = {
   showAlert(alert: Alert): Promise<void>;
   /** Removes the alert for one target, or all alerts. */
   dismissAlerts(targetId?: string): Promise<void>;
+  /** On Android, a count of 0 also removes every alert. */
   setBadgeCount(count: number): Promise<void>;
   /** Reports taps, including the one that started the app, until the returned function is called. */
   subscribeToTaps(listener: (target: NotificationTarget) => void): () => void;

@@ -35,9 +35,10 @@ TaskManager.defineTask(TASK_NAME, () =>
 
 export const phoneNotifier: Notifier = {
   async getPermission() {
-    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-    if (granted) return 'granted';
-    return canAskAgain ? 'askable' : 'blocked';
+    const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (status === Notifications.PermissionStatus.GRANTED) return 'granted';
+    // On Android, `granted` can be true while the app's notifications are disabled, and no prompt changes that.
+    return canAskAgain && !granted ? 'askable' : 'blocked';
   },
 
   async requestPermission() {

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { randomUUID } from 'expo-crypto';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { termSchema } from '../../hooks/gpa/formSchemas';
@@ -31,8 +30,8 @@ export function TermSheet({ term, onClose }: { term?: GpaTerm; onClose: () => vo
     draftName: `gpa-term:${term?.id ?? 'new'}`,
     schema: termSchema,
     defaultValues: { termName: term?.name ?? suggestName() },
-    onSubmit: async ({ termName }) => {
-      const termId = term?.id ?? randomUUID();
+    onSubmit: async ({ termName }, idempotencyKey) => {
+      const termId = term?.id ?? idempotencyKey;
       await editGpa({ type: term ? 'rename_term' : 'add_term', termId, termName });
       onClose();
       if (!term) navigation.navigate('GpaCourse', { termId });

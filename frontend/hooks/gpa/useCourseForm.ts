@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useRef, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
@@ -38,7 +37,7 @@ export function useCourseForm(term: GpaTerm, course: GpaCourse | undefined): Cou
   const [original] = useState(course);
   const isContinuing = useRef(false);
 
-  async function saveCourse(fields: CourseFields): Promise<void> {
+  async function saveCourse(fields: CourseFields, idempotencyKey: string): Promise<void> {
     if (original) {
       const change = pickChangedFields(fields, original);
       if (Object.keys(change).length > 0) {
@@ -46,7 +45,8 @@ export function useCourseForm(term: GpaTerm, course: GpaCourse | undefined): Cou
       }
       return navigation.goBack();
     }
-    await editGpa({ type: 'add_course', termId: term.id, courseId: randomUUID(), course: fields });
+    // A draft that survives its save, because the app was killed, names the same course when it is saved again.
+    await editGpa({ type: 'add_course', termId: term.id, courseId: idempotencyKey, course: fields });
     if (!isContinuing.current || term.courses.length + 1 >= MAX_COURSE_COUNT) return navigation.goBack();
     void notificationAsync(NotificationFeedbackType.Success);
     form.setFocus('name');

@@ -2,14 +2,10 @@ import { i18n } from '../../locales/i18n';
 import { getReplicas } from '../../stores/gpa/replicas';
 import { isOffline$ } from '../../stores/network';
 import { showToast } from '../../stores/overlays';
-import { session$ } from '../../stores/session';
 import type { GpaEdit } from '../../utils/gpa/types';
 
-/** Syncs the current account, unless it is offline, or suspended with edits that the server would refuse. */
 export async function syncGpa(): Promise<void> {
-  const { current } = getReplicas();
-  const isRefused = session$.user.peek()?.status === 'suspended' && current.getState().queue.length > 0;
-  if (!isOffline$.peek() && !isRefused) await current.sync();
+  if (!isOffline$.peek()) await getReplicas().current.sync();
 }
 
 /** Applies edits on the device and starts a sync. It resolves after the write to storage, without the network. */

@@ -123,3 +123,15 @@ test("an accepted import moves the guest's terms to the account", async () => {
   await waitFor(async () => expect((await gpaServer.fetchRecord()).terms).toHaveLength(2));
   expect(getReplicaState('guest').record.terms).toEqual([]);
 });
+
+test("a suspended account with a queued edit still loads the server's terms", async () => {
+  server.onGet('/gpa/terms').networkError();
+  await renderApp('Gpa', { user: buildUser({ status: 'suspended' }) });
+  await waitFor(() => expect(getReplicaState('current').syncStatus).toBe('failed'));
+  await addTerm('Spring 2027');
+  mockGpaApi(buildRecord([buildTerm([])]));
+
+  emitServerEvent('resync', {});
+
+  expect(await screen.findByText('Fall 2026')).toBeOnTheScreen();
+});

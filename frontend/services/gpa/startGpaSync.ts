@@ -19,6 +19,7 @@ function createReplica(accountId: string, initialScale: GpaScale): GpaReplica {
   return new GpaReplica({
     storage: { read: () => AsyncStorage.getItem(key), write: (text) => AsyncStorage.setItem(key, text) },
     server: accountId === GUEST_ACCOUNT_ID ? null : createGpaServer(accountId),
+    canSendEdits: () => session$.user.peek()?.status !== 'suspended',
     createId: randomUUID,
     initialScale,
   });

@@ -17,6 +17,8 @@ export type ReplicaDependencies = {
   storage: { read: () => Promise<string | null>; write: (text: string) => Promise<void> };
   /** Null for a guest. */
   server: GpaServer | null;
+  /** False while the server would refuse every edit. A sync then only fetches. */
+  canSendEdits: () => boolean;
   createId: () => string;
   /** The scale to show while nothing is stored. */
   initialScale: GpaScale;
@@ -119,8 +121,9 @@ export class GpaReplica {
   }
 
   private async exchangeWithServer(server: GpaServer): Promise<void> {
-    if (this.state.queue.length === 0) await this.save({ base: await server.fetchRecord(), hasFetched: true });
-    while (this.state.queue.length > 0 && !this.isClosed) {
+    const hasEditsToSend = (): boolean => this.state.queue.length > 0 && this.dependencies.canSendEdits();
+    if (!hasEditsToSend()) await this.save({ base: await server.fetchRecord(), hasFetched: true });
+    while (hasEditsToSend() && !this.isClosed) {
       const batch = this.state.queue.slice(0, BATCH_SIZE);
       const result = await server.sendEdits(batch);
       await this.save({

@@ -1,5 +1,7 @@
 import { getReplicaState } from './replicas';
 
+/** Storage that could not be read may hold edits too. */
 export function hasUnsyncedGpaEdits(): boolean {
-  return getReplicaState('current').queue.length > 0;
+  const { queue, loadStatus } = getReplicaState('current');
+  return queue.length > 0 || loadStatus === 'failed';
 }

@@ -31,6 +31,7 @@ export class TestDevice {
   private createReplica() {
     const { server } = this;
     return new GpaReplica({
+      canSendEdits: () => true,
       createId,
       initialScale: '4.0',
       storage: {

@@ -59,3 +59,13 @@ test('a second import adds nothing', () => {
   const guest = buildRecord([buildTerm([buildNamedCourse('Calculus')])], { scale: '5.0' });
   expect(planImport(guest, importRecord(guest, EMPTY_RECORD))).toEqual([]);
 });
+
+test('a retake keeps its link when the replaced attempt is in a later term that the account has', () => {
+  const [guestAttempt, accountAttempt] = [buildCourse('F', 3), buildCourse('F', 3)];
+  const retake = buildCourse('A', 3, { replacesId: guestAttempt.id });
+  const guest = buildRecord([buildTerm([retake], { name: 'Spring 2027' }), buildTerm([guestAttempt])]);
+
+  const edits = planImport(guest, buildRecord([buildTerm([accountAttempt])]));
+
+  expect(edits.at(-1)).toMatchObject({ courseId: retake.id, course: { replacesId: accountAttempt.id } });
+});

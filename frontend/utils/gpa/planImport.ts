@@ -26,6 +26,13 @@ function planSettings(guest: GpaRecord, account: GpaRecord): GpaEdit[] {
   return Object.keys(settings).length > 0 ? [{ type: 'update_settings', settings }] : [];
 }
 
+/** Points a retake at the account's copy of the attempt that it replaces, which may lie in any term. */
+function remapRetake(edit: GpaEdit, matchedCourseIds: Map<string, string>): GpaEdit {
+  if (!('course' in edit)) return edit;
+  const replacesId = matchedCourseIds.get(edit.course.replacesId ?? '');
+  return replacesId ? ({ ...edit, course: { ...edit.course, replacesId } } as GpaEdit) : edit;
+}
+
 /**
  * Returns the edits that add a guest's record to an account's. Terms of one name become one term, a course that
  * the account's term already has is skipped, and the account's own settings stay. So a second import adds nothing.
@@ -43,8 +50,7 @@ export function planImport(guest: GpaRecord, account: GpaRecord): GpaEdit[] {
 
     const unmatchedCourses = accountTerm?.courses ?? [];
     for (const course of term.courses) {
-      const { id: courseId, name, credits, grade, included } = course;
-      const replacesId = matchedCourseIds.get(course.replacesId) ?? course.replacesId;
+      const { id: courseId, name, credits, grade, included, replacesId } = course;
       const match = takeMatch(unmatchedCourses, (other) => other.id === courseId || isSameCourse(other, course));
       if (!match) {
         edits.push({ type: 'add_course', termId, courseId, course: { name, credits, grade, included, replacesId } });
@@ -56,5 +62,5 @@ export function planImport(guest: GpaRecord, account: GpaRecord): GpaEdit[] {
       }
     }
   }
-  return [...edits, ...planSettings(guest, account)];
+  return [...edits.map((edit) => remapRetake(edit, matchedCourseIds)), ...planSettings(guest, account)];
 }

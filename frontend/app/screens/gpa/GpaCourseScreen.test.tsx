@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { saveDraft } from '../../../stores/drafts';
 import { getSentEdits, mockGpaApi } from '../../../tests/gpa/mockApi';
 import { buildCourse, buildRecord, buildTerm } from '../../../tests/gpa/records';
 import { buildUser, renderApp } from '../../../tests/renderApp';
@@ -79,4 +80,15 @@ test('a deleted course is restored by Undo', async () => {
   pressButton('Undo');
 
   await waitFor(() => expect(getSentEdits().map(({ type }) => type)).toEqual(['delete_course', 'restore_course']));
+});
+
+test('a draft that survived its save does not add the course twice', async () => {
+  const values = { name: 'Physics', credits: '3', grade: 'B', replacesId: '' };
+  await saveDraft(buildUser().id, `gpa-course:${term.id}`, { values, idempotencyKey: course.id });
+  await openForm();
+
+  pressButton('Add another');
+
+  await screen.findByRole('button', { name: 'Done' });
+  expect(screen.getByText(/Fall 2026 · 1 course/)).toBeOnTheScreen();
 });

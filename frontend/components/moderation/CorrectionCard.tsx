@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useIsReadOnly } from '../../hooks/account/useIsReadOnly';
 import type { Schemas } from '../../services/api/types';
 import { applyActions } from '../../services/moderation/decisions';
+import { formatEntryName } from '../../services/ratings/labels';
+import { formatEntryDetails } from '../../services/search/entryDetails';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { CardHeading } from './CardHeading';
 import { DecisionButtons } from './DecisionButtons';
-import { formatEntryDetails, formatEntryName } from './entryText';
 import { FieldChanges } from './FieldChanges';
 import { TARGET_ICONS } from './icons';
 

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { formatAge } from '../../locales/format';
 import type { Schemas } from '../../services/api/types';
 import { confirmSuspension, reverseDecision } from '../../services/moderation/decisions';
+import { formatEntryName } from '../../services/ratings/labels';
 import { joinDetails } from '../../utils/text';
 import { Card } from '../ui/Card';
 import { StatusLabel } from '../ui/StatusLabel';
 import { CardHeading } from './CardHeading';
 import { ContentQuote } from './ContentQuote';
 import { DecisionButtons } from './DecisionButtons';
-import { formatEntryName } from './entryText';
 import { FieldChanges } from './FieldChanges';
 import { ACTION_ICONS, TARGET_ICONS } from './icons';
 

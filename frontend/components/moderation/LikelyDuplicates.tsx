@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import { useLikelyDuplicates } from '../../hooks/moderation/queries';
 import type { Schemas } from '../../services/api/types';
 import { mergeIfConfirmed } from '../../services/moderation/decisions';
+import { formatEntryName } from '../../services/ratings/labels';
 import { Button } from '../ui/Button';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 import { StatusLabel } from '../ui/StatusLabel';
-import { formatEntryName } from './entryText';
 import { MergeTargetRow } from './MergeTargetRow';
 
 export function LikelyDuplicates({ entry }: { entry: Schemas['EntryPreview'] }): ReactElement {

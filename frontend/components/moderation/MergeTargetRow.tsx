@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsReadOnly } from '../../hooks/account/useIsReadOnly';
 import type { Schemas } from '../../services/api/types';
+import { formatEntryName } from '../../services/ratings/labels';
+import { formatEntryDetails } from '../../services/search/entryDetails';
 import { joinDetails } from '../../utils/text';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { formatEntryDetails, formatEntryName } from './entryText';
 
 type MergeTargetRowProps = {
   entry: Schemas['EntrySummary'];
@@ -19,15 +20,13 @@ export function MergeTargetRow({ entry, onMerge }: MergeTargetRowProps): ReactEl
   const { t } = useTranslation();
   const isReadOnly = useIsReadOnly();
   const name = formatEntryName(entry);
-  const details =
-    entry.type === 'university' ? formatEntryDetails(entry) : entry.type === 'professor' && entry.department;
 
   return (
     <View className="min-h-14 flex-row items-center gap-3 py-1.5">
       <View className="flex-1">
         <Text weight="medium">{name}</Text>
         <Text variant="caption" tone="muted">
-          {joinDetails(details, t('moderation.merge.reviewCount', { count: entry.reviewCount }))}
+          {joinDetails(formatEntryDetails(entry, false), t('ratings.reviewCount', { count: entry.reviewCount }))}
         </Text>
       </View>
       {onMerge && (

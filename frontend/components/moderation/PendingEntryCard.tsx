@@ -5,6 +5,8 @@ import { useIsReadOnly } from '../../hooks/account/useIsReadOnly';
 import type { Schemas } from '../../services/api/types';
 import { applyActions } from '../../services/moderation/decisions';
 import { openMerge } from '../../services/moderation/report';
+import { formatEntryName } from '../../services/ratings/labels';
+import { formatEntryDetails } from '../../services/search/entryDetails';
 import { type MenuAction, showMenu } from '../../stores/overlays';
 import { joinDetails } from '../../utils/text';
 import { Card } from '../ui/Card';
@@ -13,7 +15,6 @@ import { StatusLabel } from '../ui/StatusLabel';
 import { Text } from '../ui/Text';
 import { CardHeading } from './CardHeading';
 import { DecisionButtons } from './DecisionButtons';
-import { formatEntryDetails, formatEntryName } from './entryText';
 import { TARGET_ICONS } from './icons';
 import { LikelyDuplicates } from './LikelyDuplicates';
 

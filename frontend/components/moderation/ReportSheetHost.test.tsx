@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { Schemas } from '../../services/api/types';
-import { openReportSheet, type ReportTarget } from '../../services/moderation/report';
+import { openReportSheet } from '../../services/moderation/report';
+import type { ReportTarget } from '../../stores/moderation/reportSheet';
 import { reportTarget$ } from '../../stores/moderation/reportSheet';
 import { buildUser, getCurrentRoute, getSentBodies, renderApp, server } from '../../tests/renderApp';
 

@@ -1,11 +1,10 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { getCityName } from '../../locales/cities';
-import { getCountryName } from '../../locales/countries';
 import { getLocalizedName } from '../../locales/format';
 import type { Schemas } from '../../services/api/types';
-import { formatDepartment } from '../../services/ratings/labels';
+import { formatReviewSummary } from '../../services/ratings/labels';
+import { formatEntryDetails } from '../../services/search/entryDetails';
 import { openEntry } from '../../services/search/openEntry';
 import { joinDetails } from '../../utils/text';
 import { Icon } from '../ui/Icon';
@@ -25,12 +24,6 @@ type EntryRowProps = {
   trailing?: ReactNode;
 };
 
-export function describeEntry(entry: Entry, showsUniversity: boolean): string {
-  if (entry.type === 'university') return joinDetails(getCityName(entry.city), getCountryName(entry.countryCode));
-  const universityName = showsUniversity && entry.university && getLocalizedName(entry.university);
-  return joinDetails(entry.type === 'course' ? entry.code : formatDepartment(entry.department), universityName);
-}
-
 export const EntryRow = memo(function EntryRow({
   entry,
   showsUniversity = true,
@@ -38,12 +31,7 @@ export const EntryRow = memo(function EntryRow({
   trailing = <Icon name="chevron-forward" size={18} tone="muted" />,
 }: EntryRowProps): ReactElement {
   const { t } = useTranslation();
-  const details = describeEntry(entry, showsUniversity);
-  const takeAgain = entry.takeAgainPct !== null && t('search.takeAgain', { percent: entry.takeAgainPct });
-  const ratings =
-    entry.reviewCount === 0
-      ? t('common.noRatings')
-      : joinDetails(t('search.reviewCount', { count: entry.reviewCount }), takeAgain);
+  const details = joinDetails(entry.code, formatEntryDetails(entry, showsUniversity));
   return (
     <Touchable onPress={() => onPress(entry)} className="flex-row items-center gap-3 border-b border-outline py-3">
       <ScoreBadge score={entry.score} />
@@ -60,7 +48,7 @@ export const EntryRow = memo(function EntryRow({
           <StatusLabel icon="time-outline" label={t('common.pending')} tone="warning" />
         ) : (
           <Text variant="caption" tone="muted">
-            {ratings}
+            {formatReviewSummary(entry)}
           </Text>
         )}
       </View>

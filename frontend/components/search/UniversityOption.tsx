@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getLocalizedName } from '../../locales/format';
 import type { Schemas } from '../../services/api/types';
+import { formatEntryDetails } from '../../services/search/entryDetails';
 import { joinDetails } from '../../utils/text';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { describeEntry } from './EntryRow';
 
 type UniversityOptionProps = {
   university: Schemas['EntrySummary'];
@@ -36,7 +36,7 @@ export const UniversityOption = memo(function UniversityOption({
           {getLocalizedName(university)}
         </Text>
         <Text variant="caption" tone="muted">
-          {joinDetails(describeEntry(university, false), university.status === 'pending' && t('common.pending'))}
+          {joinDetails(formatEntryDetails(university), university.status === 'pending' && t('common.pending'))}
         </Text>
       </View>
       {isSelected && <Icon name="checkmark-circle" size={24} tone="link" />}

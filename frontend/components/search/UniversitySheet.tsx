@@ -18,7 +18,6 @@ export type ChosenUniversity = { id: string; name: string; nameAr?: string };
 
 type UniversitySheetProps = {
   selectedId?: string;
-  canSuggest?: boolean;
   onChoose: (university: ChosenUniversity) => void;
   onClose: () => void;
 };
@@ -34,7 +33,7 @@ export function UniversitySheet(props: UniversitySheetProps): ReactElement {
 }
 
 // The typed text lives inside the sheet, because the sheet's portal passes props one render late.
-function UniversitySearch({ selectedId, canSuggest = true, onChoose, onClose }: UniversitySheetProps): ReactElement {
+function UniversitySearch({ selectedId, onChoose, onClose }: UniversitySheetProps): ReactElement {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const [text, setText] = useState('');
@@ -85,7 +84,7 @@ function UniversitySearch({ selectedId, canSuggest = true, onChoose, onClose }: 
           onPress={query.fetchNextPage}
         />
       )}
-      {canSuggest && query.data && <SuggestCard subtitle={t('search.picker.suggest')} onPress={suggestUniversity} />}
+      {query.data && <SuggestCard subtitle={t('search.picker.suggest')} onPress={suggestUniversity} />}
     </View>
   );
 }

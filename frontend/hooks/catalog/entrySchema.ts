@@ -42,7 +42,6 @@ export const entrySchema = z
   });
 
 export type EntryValues = z.infer<typeof entrySchema>;
-export type ChosenCity = z.infer<typeof citySchema>;
 
 export const EMPTY_ENTRY: Omit<EntryValues, 'type'> = {
   university: null,

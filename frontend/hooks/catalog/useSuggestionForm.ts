@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { z } from 'zod';
 import { i18n } from '../../locales/i18n';
 import { api } from '../../services/api/client';
 import type { Schemas } from '../../services/api/types';
@@ -12,6 +13,18 @@ import { EMPTY_ENTRY, entrySchema, type EntryValues } from './entrySchema';
 type SuggestionForm = DraftForm<EntryValues, EntryValues> & { chooseDuplicate: (entry: ChosenEntry) => void };
 
 const COURSE_CODE = /^\p{L}{2,5}[\s-]?\p{N}{2,4}\p{L}?$/u;
+
+/** Empties the inputs that the chosen type hides, whose errors nobody could see. */
+function clearHiddenFields(values: EntryValues): EntryValues {
+  return {
+    ...values,
+    code: values.type === 'course' ? values.code : '',
+    nameAr: values.type === 'course' ? '' : values.nameAr,
+    department: values.type === 'professor' ? values.department : '',
+  };
+}
+
+const suggestionSchema = z.custom<EntryValues>().transform(clearHiddenFields).pipe(entrySchema);
 
 function buildSuggestion({
   type,
@@ -39,9 +52,10 @@ export function useSuggestionForm({ type, name = '', university, callbackId }: S
   }
 
   const draftForm = useDraftForm({
-    // One draft for each starting point, so that an abandoned draft does not replace a new search's text.
-    draftName: ['suggestion', type, university?.id, name].join(':'),
-    schema: entrySchema,
+    // One draft for each starting point, so that an abandoned draft does not replace a new search's text,
+    // or the type that a waiting form has fixed.
+    draftName: [callbackId ? 'nested-suggestion' : 'suggestion', type, university?.id, name].join(':'),
+    schema: suggestionSchema,
     defaultValues: {
       ...EMPTY_ENTRY,
       ...(isCourseCode ? { code: name } : { name }),

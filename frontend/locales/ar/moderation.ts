@@ -5,7 +5,7 @@ export const moderation = {
   sections: { reports: 'البلاغات', entries: 'المقترحات', corrections: 'التصحيحات', log: 'السجل' },
   report: {
     titles: {
-      review: 'الإبلاغ عن هذا التقييم',
+      review: 'الإبلاغ عن هذه المراجعة',
       post: 'الإبلاغ عن هذا المنشور',
       comment: 'الإبلاغ عن هذا التعليق',
       listing: 'الإبلاغ عن هذا الإعلان',
@@ -41,12 +41,12 @@ export const moderation = {
     undone: 'ألغيت حظر {{name}}',
     since: 'منذ {{date}}',
     explanation:
-      'لا ترى منشوراتهم ولا تعليقاتهم ولا إعلاناتهم، وتتوقف الرسائل بينكم. التقييمات مجهولة الكاتب، لذا تبقى ظاهرة.',
+      'لا ترى منشوراتهم ولا تعليقاتهم ولا إعلاناتهم، وتتوقف الرسائل بينكم. المراجعات مجهولة الكاتب، لذا تبقى ظاهرة.',
     emptyTitle: 'لم تحظر أحدًا',
     emptyMessage: 'لحظر شخص، افتح قائمة منشوره أو إعلانه أو محادثته.',
   },
   targets: {
-    review: 'تقييم',
+    review: 'مراجعة',
     post: 'منشور',
     comment: 'تعليق',
     listing: 'إعلان',
@@ -66,7 +66,7 @@ export const moderation = {
     reinstate: 'رفع الإيقاف',
     approve: 'اعتماد',
     reject: 'رفض',
-    reopen: 'إعادة إلى قائمة المراجعة',
+    reopen: 'إعادة إلى قائمة الانتظار',
     merge: 'دمج',
   },
   outcomes: {
@@ -77,7 +77,7 @@ export const moderation = {
     reinstate: 'تم رفع الإيقاف',
     approve: 'تم الاعتماد',
     reject: 'تم الرفض',
-    reopen: 'أُعيد إلى قائمة المراجعة',
+    reopen: 'أُعيد إلى قائمة الانتظار',
     correct: 'تم التصحيح',
     merge: 'تم الدمج',
   },
@@ -105,7 +105,7 @@ export const moderation = {
   suspension: {
     title: 'إيقاف حساب {{name}}؟',
     message: 'تبقى القراءة متاحة للحساب دون الكتابة، حتى يرفع مشرف الإيقاف من السجل.',
-    anonymousTitle: 'إيقاف كاتب هذا التقييم؟',
+    anonymousTitle: 'إيقاف كاتب هذه المراجعة؟',
     anonymousMessage: 'تبقى القراءة متاحة للحساب دون الكتابة، حتى يرفع مشرف الإيقاف من السجل. لن تعرف هوية الكاتب.',
   },
   entries: {
@@ -120,16 +120,10 @@ export const moderation = {
   merge: {
     title: 'الدمج في صفحة أخرى',
     search: 'ابحث في هذه الجامعة',
-    explanation: 'اختر الصفحة التي ستبقى. تنتقل إليها التقييمات والمحفوظات والروابط، ويظل البحث بهذا الاسم يجدها.',
+    explanation: 'اختر الصفحة التي ستبقى. تنتقل إليها المراجعات والمحفوظات والروابط، ويظل البحث بهذا الاسم يجدها.',
     into: 'الدمج في {{name}}',
-    reviewCount_zero: 'لا تقييمات',
-    reviewCount_one: 'تقييم واحد',
-    reviewCount_two: 'تقييمان',
-    reviewCount_few: '{{count}} تقييمات',
-    reviewCount_many: '{{count}} تقييمًا',
-    reviewCount_other: '{{count}} تقييم',
     confirmTitle: 'الدمج في {{name}}؟',
-    confirmMessage: 'تنتقل التقييمات والمحفوظات والروابط من {{source}} إلى {{target}}. لا يمكن التراجع عن ذلك.',
+    confirmMessage: 'تنتقل المراجعات والمحفوظات والروابط من {{source}} إلى {{target}}. لا يمكن التراجع عن ذلك.',
     emptyTitle: 'لا توجد صفحة أخرى مطابقة',
     emptyMessage: 'جرّب تهجئة أخرى أو جزءًا من الاسم.',
   },

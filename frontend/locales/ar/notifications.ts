@@ -25,7 +25,7 @@ export const notifications = {
     comment: 'أُخفي تعليقك',
     listing: 'أُخفي إعلانك',
     message: 'أُخفيت رسالتك',
-    review: 'أُخفي تقييمك',
+    review: 'أُخفيت مراجعتك',
     other: 'أُخفي محتوى كتبته',
   },
   content_restored: {
@@ -33,7 +33,7 @@ export const notifications = {
     comment: 'عاد تعليقك للظهور',
     listing: 'عاد إعلانك للظهور',
     message: 'عادت رسالتك للظهور',
-    review: 'عاد تقييمك للظهور',
+    review: 'عادت مراجعتك للظهور',
     other: 'عاد محتوى كتبته للظهور',
   },
   errors: {},

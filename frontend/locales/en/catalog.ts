@@ -50,10 +50,5 @@ export const catalog = {
     unknown_city: 'That city is no longer listed. Choose another.',
     too_many_suggestions: 'You have many suggestions waiting. Try again once a moderator has checked them.',
     empty_correction: 'Change a field, or write a note that says what is wrong.',
-    entry_merged: 'This entry was merged into another one.',
-    invalid_merge: 'Choose another approved entry of the same university.',
-    university_not_approved: 'Approve its university first.',
-    duplicate_course_code: 'Another course has this code. Merge the two instead.',
-    correction_applied: 'This correction is already applied.',
   },
 } as const;

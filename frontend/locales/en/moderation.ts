@@ -119,8 +119,6 @@ export const moderation = {
     search: 'Search this university',
     explanation: 'Choose the entry to keep. Reviews, saves and links move there, and this name still finds it.',
     into: 'Merge into {{name}}',
-    reviewCount_one: '{{count}} review',
-    reviewCount_other: '{{count}} reviews',
     confirmTitle: 'Merge into {{name}}?',
     confirmMessage: "The reviews, saves and links of {{source}} move to {{target}}. This can't be undone.",
     emptyTitle: 'No other entry matches',

@@ -9,8 +9,6 @@ import type { Schemas } from '../api/types';
 import { navigationRef } from '../navigation';
 import { queryClient } from '../queryClient';
 
-export type { ReportTarget };
-
 export type MergeSource = { type: 'professor' | 'course'; id: string; name: string; universityId: string };
 
 export function openReportSheet(target: ReportTarget): void {

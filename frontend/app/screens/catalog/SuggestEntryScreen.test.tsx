@@ -117,3 +117,24 @@ test('submitting is disabled offline', async () => {
 
   expect(screen.getByRole('button', { name: 'Add professor' })).toBeDisabled();
 });
+
+test("an invalid value in another type's field does not block the form", async () => {
+  replyWithEntry('professor');
+  await openScreen({ type: 'course', name: 'Ali Hassan' });
+  fireEvent.changeText(screen.getByLabelText('Course code'), 'X'.repeat(100));
+  fireEvent.press(screen.getByText('Professor'));
+
+  pressButton('Add professor');
+
+  await waitFor(() => expect(getSentBodies('post', '/suggestions')).toHaveLength(1));
+});
+
+test('an abandoned draft does not change the type that a waiting form needs', async () => {
+  await openScreen({ type: 'university' });
+  fireEvent.press(screen.getByText('Professor'));
+  closeApp();
+
+  await openScreen({ type: 'university', callbackId: 'callback-1' });
+
+  expect(screen.getByRole('button', { name: 'Add university' })).toBeOnTheScreen();
+});

@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { EntryFields } from '../../../components/catalog/EntryFields';
 import { SubmitButton } from '../../../components/catalog/SubmitButton';
 import { CardHeading } from '../../../components/moderation/CardHeading';
-import { formatEntryDetails, formatEntryName } from '../../../components/moderation/entryText';
 import { TARGET_ICONS } from '../../../components/moderation/icons';
 import { Header } from '../../../components/ui/Header';
 import { ScrollScreen } from '../../../components/ui/ScrollScreen';
 import { useEntryCorrectionForm } from '../../../hooks/moderation/useEntryCorrectionForm';
 import type { Schemas } from '../../../services/api/types';
+import { formatEntryName } from '../../../services/ratings/labels';
+import { formatEntryDetails } from '../../../services/search/entryDetails';
 
 export function CorrectEntryScreen({ route }: StaticScreenProps<{ entry: Schemas['EntryPreview'] }>): ReactElement {
   const { entry } = route.params;

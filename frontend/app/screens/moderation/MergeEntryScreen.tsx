@@ -3,7 +3,6 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatEntryName } from '../../../components/moderation/entryText';
 import { MergeTargetRow } from '../../../components/moderation/MergeTargetRow';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Header } from '../../../components/ui/Header';
@@ -17,6 +16,7 @@ import { limits } from '../../../services/api/limits.gen';
 import type { Schemas } from '../../../services/api/types';
 import { mergeIfConfirmed } from '../../../services/moderation/decisions';
 import type { MergeSource } from '../../../services/moderation/report';
+import { formatEntryName } from '../../../services/ratings/labels';
 
 export function MergeEntryScreen({ route: { params: source } }: StaticScreenProps<MergeSource>): ReactElement {
   const { t } = useTranslation();

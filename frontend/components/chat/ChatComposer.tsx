@@ -13,7 +13,13 @@ import { Button } from '../ui/Button';
 import { MessageInput } from '../ui/MessageInput';
 import { Notice } from '../ui/Notice';
 
-function DraftInput({ chatId }: { chatId: string }): ReactElement {
+type ChatComposerProps = {
+  chat: Schemas['Chat'];
+  /** Until the thread is on screen, a sent message would have nowhere to appear. */
+  isThreadLoaded: boolean;
+};
+
+function DraftInput({ chatId, isDisabled }: { chatId: string; isDisabled: boolean }): ReactElement {
   const { t } = useTranslation();
   const askForAlertPermission = useAlertPermissionPrompt();
   const draftName = `chat:${chatId}`;
@@ -41,16 +47,17 @@ function DraftInput({ chatId }: { chatId: string }): ReactElement {
       onSend={sendText}
       placeholder={t('chat.placeholder')}
       characterLimit={limits.ChatSendEvent.text.maxLength}
-      isDisabled={useIsReadOnly()}
+      isDisabled={isDisabled}
     />
   );
 }
 
 /** The message input, or the reason why the chat takes no messages. */
-export function ChatComposer({ chat }: { chat: Schemas['Chat'] }): ReactElement {
+export function ChatComposer({ chat, isThreadLoaded }: ChatComposerProps): ReactElement {
   const { t } = useTranslation();
+  const isReadOnly = useIsReadOnly();
   const { peer } = chat;
-  if (chat.canSend) return <DraftInput chatId={chat.id} />;
+  if (chat.canSend) return <DraftInput chatId={chat.id} isDisabled={isReadOnly || !isThreadLoaded} />;
   if (!peer || !chat.isPeerBlocked) return <Notice icon="lock-closed" tone="muted" message={t('chat.closedNotice')} />;
   return (
     <Notice icon="ban" tone="muted" message={t('chat.blockedNotice', { name: peer.displayName })}>

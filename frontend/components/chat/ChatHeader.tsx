@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSetListingStatus } from '../../hooks/market/listingWrites';
+import { runAsStudent } from '../../services/account/access';
 import type { Schemas } from '../../services/api/types';
 import { confirmBlock, openReportSheet } from '../../services/moderation/report';
 import { type MenuAction, showMenu } from '../../stores/overlays';
@@ -24,7 +25,7 @@ function ChatMenu({ chat, peer }: { chat: Chat; peer: Schemas['Seller'] }): Reac
   const markSold: MenuAction = {
     label: t('chat.markSoldTo', { name }),
     icon: 'checkmark-circle',
-    onPress: () => statusChange.mutate({ status: 'sold', buyerId: peer.id }),
+    onPress: () => runAsStudent(() => statusChange.mutate({ status: 'sold', buyerId: peer.id })),
   };
   const report: MenuAction = {
     label: t('chat.reportUser', { name }),

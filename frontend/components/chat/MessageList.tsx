@@ -66,7 +66,7 @@ export function MessageList({ chat, messages, thread }: MessageListProps): React
       ref={list}
       inverted
       data={rows}
-      keyExtractor={(row) => row.id}
+      keyExtractor={(row) => row.listKey}
       renderItem={({ item }) => <MessageBubble {...item} peer={peer} />}
       initialNumToRender={20}
       onEndReached={thread.olderStatus === 'error' ? undefined : thread.loadOlder}

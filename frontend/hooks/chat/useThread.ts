@@ -4,6 +4,7 @@ import { api } from '../../services/api/client';
 import type { Schemas } from '../../services/api/types';
 import { addMessages } from '../../services/chat/cache';
 import { chatKeys } from '../../services/chat/keys';
+import { confirmMessages } from '../../services/chat/sender';
 import { queryClient } from '../../services/queryClient';
 import { RESYNC_EVENT, sendEvent } from '../../services/socket';
 import { findGapStart, mergeMessages, type Thread } from '../../utils/chat/thread';
@@ -17,16 +18,18 @@ export type LiveThread = {
   olderStatus: 'idle' | 'pending' | 'success' | 'error';
 };
 
+export const GAP_RETRY_INTERVAL_MS = 3_000;
+
 function fetchMessages(id: string, query: { after?: string; page?: string }): Promise<Schemas['MessagePage']> {
   return api.get('/chats/{id}/messages', { path: { id }, query });
 }
 
-/** Replaces the cached history, in which a moderator may have hidden a message, but keeps what arrived meanwhile. */
+/** Replaces the cached history, in which a moderator may have hidden a message, but keeps newer messages. */
 async function fetchNewestPage(chatId: string): Promise<Thread> {
   const { items, nextPage } = await fetchMessages(chatId, {});
   const cached = queryClient.getQueryData<Thread>(chatKeys.getThread(chatId))?.messages ?? [];
-  const arrivedMeanwhile = cached.filter((message) => message.sequence > (items[0]?.sequence ?? 0));
-  return { messages: mergeMessages(arrivedMeanwhile, items), olderPage: nextPage };
+  const newerMessages = cached.filter((message) => message.sequence > (items[0]?.sequence ?? 0));
+  return { messages: mergeMessages(newerMessages, items), olderPage: nextPage };
 }
 
 /** Joins the chat once its history has loaded and after each reconnect, and returns the server's last sequence. */
@@ -51,6 +54,8 @@ export function useThread(chatId: string): LiveThread {
     staleTime: Infinity,
     refetchOnMount: 'always',
   });
+  // The history confirms a message whose socket event was lost.
+  useEffect(() => confirmMessages(query.data?.messages ?? []), [query.data]);
   const thread = query.isFetching ? undefined : query.data;
   const lastSequence = useLastSequence(chatId, thread !== undefined);
 
@@ -67,6 +72,8 @@ export function useThread(chatId: string): LiveThread {
           },
     staleTime: 0,
     gcTime: 0,
+    // A gap that a failed request left open gets no other refetch while the socket stays connected.
+    refetchInterval: GAP_RETRY_INTERVAL_MS,
     meta: { isTransient: true },
   });
 

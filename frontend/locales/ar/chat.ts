@@ -6,7 +6,7 @@ export const chat = {
   buying: 'شراء',
   selling: 'بيع',
   deletedUser: 'حساب محذوف',
-  listingRemoved: 'لم يعد هذا الإعلان متاحاً',
+  listingRemoved: 'لم يعد هذا الإعلان متاحًا',
   noMessages: 'لا رسائل بعد',
   startHint: 'ألقِ التحية واسأل عن الكتاب واتفقا على مكان اللقاء.',
   ownPreview: 'أنت: \u2068{{text}}\u2069',
@@ -35,7 +35,7 @@ export const chat = {
   },
   errors: {
     chat_closed: 'لا يمكنك مراسلة هذا الشخص.',
-    no_sale: 'لم يعد هذا الكتاب مسجلاً كمُباع لك.',
+    no_sale: 'لم يعد بيع هذا الكتاب مسجّلًا باسمك.',
     already_rated: 'سبق أن قيّمت هذا الشراء.',
   },
 } as const;

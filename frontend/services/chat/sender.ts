@@ -48,6 +48,14 @@ export function removeUnsent(clientMessageId: string): void {
   updateOutbox((messages) => messages.filter((message) => message.clientMessageId !== clientMessageId));
 }
 
+/** Removes the outbox's copies of messages that the server has stored. */
+export function confirmMessages(stored: Schemas['Message'][]): void {
+  for (const { clientMessageId } of stored) {
+    const confirmed = findUnsent(clientMessageId);
+    if (confirmed) removeUnsent(confirmed.clientMessageId);
+  }
+}
+
 function flushOutbox(): void {
   for (const { clientMessageId, errorCode } of outbox$.peek()) {
     if (TRANSIENT_ERROR_CODES.includes(errorCode)) transmitMessage(clientMessageId);
@@ -59,10 +67,7 @@ export function startSender(): () => void {
   void loadOutbox().then(flushOutbox);
   const stopFunctions = [
     subscribeToEvent(RESYNC_EVENT, flushOutbox),
-    subscribeToEvent<Schemas['Message']>('message:new', ({ clientMessageId }) => {
-      const confirmed = findUnsent(clientMessageId);
-      if (confirmed) removeUnsent(confirmed.clientMessageId);
-    }),
+    subscribeToEvent<Schemas['Message']>('message:new', (message) => confirmMessages([message])),
     subscribeToEvent<Schemas['SocketError']>('error', ({ clientMessageId, code }) => {
       const rejected = findUnsent(clientMessageId);
       if (rejected) setErrorCode(rejected.clientMessageId, code);

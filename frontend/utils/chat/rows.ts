@@ -14,6 +14,8 @@ export type UnsentMessage = {
 export type MessageRow = {
   /** The message's ID, or its clientMessageId while it is unsent. */
   id: string;
+  /** Does not change when the server confirms the message, because the list anchors its scroll position to a row. */
+  listKey: string;
   text: string;
   sentAt: string;
   state: 'received' | 'sending' | 'failed' | 'sent' | 'read';
@@ -30,14 +32,15 @@ type Reader = { viewerId: string; peerReadSequence: number };
 const GROUP_INTERVAL_MINUTES = 5;
 
 function toStoredRow(message: Schemas['Message'], { viewerId, peerReadSequence }: Reader): UngroupedRow {
-  const { id, text, sentAt, status, senderId, sequence } = message;
-  const ownState = sequence <= peerReadSequence ? 'read' : 'sent';
-  return { id, text, sentAt, state: senderId === viewerId ? ownState : 'received', isHidden: status === 'hidden' };
+  const { id, clientMessageId, text, sentAt, status, senderId, sequence } = message;
+  const row = { id, text, sentAt, isHidden: status === 'hidden' };
+  if (senderId !== viewerId) return { ...row, listKey: id, state: 'received' };
+  return { ...row, listKey: clientMessageId ?? id, state: sequence <= peerReadSequence ? 'read' : 'sent' };
 }
 
 function toUnsentRow({ clientMessageId, text, createdAt, errorCode }: UnsentMessage): UngroupedRow {
   const state = errorCode ? 'failed' : 'sending';
-  return { id: clientMessageId, text, sentAt: createdAt, state, isHidden: false, errorCode };
+  return { id: clientMessageId, listKey: clientMessageId, text, sentAt: createdAt, state, isHidden: false, errorCode };
 }
 
 function isSameGroup(row: UngroupedRow, next: UngroupedRow): boolean {

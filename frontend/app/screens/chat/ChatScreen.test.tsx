@@ -1,4 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { GAP_RETRY_INTERVAL_MS } from '../../../hooks/chat/useThread';
+import { navigationRef } from '../../../services/navigation';
+import { outbox$ } from '../../../stores/chat/outbox';
 import { emitServerEvent, getSocket } from '../../../tests/fakeSocket';
 import { buildChat, buildMessage } from '../../../tests/marketData';
 import { buildUser, closeApp, getSentBodies, renderApp, server } from '../../../tests/renderApp';
@@ -93,6 +96,48 @@ test('an event that skips a sequence fetches the missing message', async () => {
   emitServerEvent('message:new', buildMessage(3));
 
   await waitFor(() => expect(listShownMessages()).toEqual(['Message 1', 'Message 2', 'Message 3']));
+});
+
+test('a missing message is fetched again after a failed request', async () => {
+  await openChat();
+  const gapReplies: [number, object?][] = [[500], [200, { items: [buildMessage(2)], nextPage: null }]];
+  server.onGet(MESSAGES_PATH).reply(() => gapReplies.shift()!);
+
+  emitServerEvent('message:new', buildMessage(3));
+
+  expect(await screen.findByText('Message 2', {}, { timeout: 5 * GAP_RETRY_INTERVAL_MS })).toBeOnTheScreen();
+});
+
+test('a message that the history confirms leaves the outbox', async () => {
+  await openChat();
+  const stored = buildMessage(2, { senderId: 'user-1', text: 'Hello', clientMessageId: sendText('Hello') });
+  server.onGet(MESSAGES_PATH).reply(200, { items: [stored], nextPage: null });
+
+  emitServerEvent('chat:joined', { chatId: 'chat-1', lastSequence: 2 });
+
+  await screen.findByText(/· Sent/);
+  expect(outbox$.peek()).toEqual([]);
+});
+
+test('the input is disabled while the history is missing', async () => {
+  server.onGet('/chats/chat-1').reply(200, buildChat());
+  server.onGet(MESSAGES_PATH).networkError();
+
+  await renderApp('Chat', { params: { id: 'chat-1' }, user: buildUser() });
+
+  expect(await screen.findByLabelText('Message')).toBeDisabled();
+});
+
+test('a draft does not move to the chat that a notification opens', async () => {
+  server.onGet('/chats/chat-2').reply(200, buildChat({ id: 'chat-2' }));
+  server.onGet('/chats/chat-2/messages').reply(200, { items: [], nextPage: null });
+  await openChat();
+  fireEvent.changeText(screen.getByLabelText('Message'), 'Hello');
+
+  act(() => navigationRef.navigate('Chat', { id: 'chat-2' }));
+
+  await screen.findByText('No messages yet');
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
 });
 
 test('the messages on screen are marked read', async () => {

@@ -20,9 +20,14 @@ const skeleton = (
   </Skeleton>
 );
 
-export function ChatScreen({ route }: StaticScreenProps<{ id: string }>): ReactElement {
-  const chatQuery = useChat(route.params.id);
-  const thread = useThread(route.params.id);
+export function ChatScreen({ route: { params } }: StaticScreenProps<{ id: string }>): ReactElement {
+  // A notification about another chat replaces params.id, and the draft must not move with it.
+  return <Conversation key={params.id} chatId={params.id} />;
+}
+
+function Conversation({ chatId }: { chatId: string }): ReactElement {
+  const chatQuery = useChat(chatId);
+  const thread = useThread(chatId);
   const chat = chatQuery.data;
   const messages = thread.query.data?.messages;
   useReadReceipt(chat, thread.isComplete && messages ? messages : []);
@@ -37,7 +42,7 @@ export function ChatScreen({ route }: StaticScreenProps<{ id: string }>): ReactE
   return (
     <Screen
       header={<ChatHeader chat={chat} />}
-      footer={<ChatComposer chat={chat} />}
+      footer={<ChatComposer chat={chat} isThreadLoaded={messages !== undefined} />}
       savedAt={thread.query.dataUpdatedAt}
     >
       {messages ? (

@@ -1,4 +1,5 @@
-import { getLanguage, i18n, translations } from './i18n';
+import { arabicCurrencySymbols } from './ar/currencySymbols';
+import { getLanguage, i18n } from './i18n';
 
 /** The most decimals of any currency, so that formatting never rounds a price. */
 const MAX_DECIMALS = 3;
@@ -15,6 +16,6 @@ export function formatPrice({ price, currency }: { price: number; currency: stri
       maximumFractionDigits: MAX_DECIMALS,
     })
     .replace(/[^\d.,]/g, '');
-  const symbols: Record<string, string> = translations[getLanguage()].market.currencySymbols;
-  return i18n.t('market.price', { amount, currency: symbols[currency] ?? currency });
+  const symbol = getLanguage() === 'ar' ? arabicCurrencySymbols[currency] : undefined;
+  return i18n.t('market.price', { amount, currency: symbol ?? currency });
 }

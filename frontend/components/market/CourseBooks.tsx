@@ -6,7 +6,7 @@ import { Card } from '../ui/Card';
 import { SectionHeader } from '../ui/SectionHeader';
 import { ListingRow } from './ListingRow';
 
-const FIRST_COUNT = 3;
+const COLLAPSED_COUNT = 3;
 
 /** The books on sale for a course. It draws nothing when there are none. */
 export function CourseBooks({ courseId }: { courseId: string }): ReactElement | null {
@@ -15,11 +15,11 @@ export function CourseBooks({ courseId }: { courseId: string }): ReactElement | 
   const { data: listings, hasNextPage, fetchNextPage, isFetchingNextPage } = useListings({ courseId });
   if (!listings?.length) return null;
 
-  const hasMore = isExpanded ? hasNextPage : listings.length > FIRST_COUNT;
+  const hasMore = isExpanded ? hasNextPage : listings.length > COLLAPSED_COUNT;
   return (
     <Card>
       <SectionHeader title={t('market.courseBooks')} />
-      {listings.slice(0, isExpanded ? undefined : FIRST_COUNT).map((listing) => (
+      {listings.slice(0, isExpanded ? undefined : COLLAPSED_COUNT).map((listing) => (
         <ListingRow key={listing.id} listing={listing} />
       ))}
       {hasMore && (

@@ -55,7 +55,12 @@ export function FilterSheet({ filters, defaultCurrency, onApply, onClose }: Filt
   return (
     <Sheet title={t('market.filters.title')} onClose={onClose}>
       {!hasOwnUniversity && (
-        <UniversityPicker label={t('market.fields.university')} value={university} onChange={setUniversity} />
+        <UniversityPicker
+          label={t('market.fields.university')}
+          value={university}
+          onChange={setUniversity}
+          canSuggest={false}
+        />
       )}
       <Field label={t('market.fields.condition')}>
         <View className="flex-row flex-wrap gap-x-2">

@@ -7,8 +7,8 @@ import { listingConditionValues } from '../../services/api/schema.gen';
 import type { Schemas } from '../../services/api/types';
 import type { ListingValues } from '../../services/market/schemas';
 import { maskIsbn, maskPrice } from '../../utils/market/masks';
-import { Field } from '../ui/Field';
-import { SegmentedControl } from '../ui/SegmentedControl';
+import type { InputProps } from '../ui/Input';
+import { Select } from '../ui/Select';
 import { FormTextField } from '../ui/TextField';
 import { CurrencySelect } from './CurrencySelect';
 import { MaskedField } from './MaskedField';
@@ -25,8 +25,10 @@ export function ListingFields({ form: { control, setFocus, setValue } }: Listing
     return t('common.optionalLabel', { label: t(`market.fields.${name}`) });
   }
 
-  function chainTo(name: keyof ListingValues): { returnKeyType: 'next'; onSubmitEditing: () => void } {
-    return { returnKeyType: 'next', onSubmitEditing: () => setFocus(name) };
+  function getNextFieldProps(
+    name: keyof ListingValues,
+  ): Pick<InputProps, 'returnKeyType' | 'submitBehavior' | 'onSubmitEditing'> {
+    return { returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: () => setFocus(name) };
   }
 
   return (
@@ -36,7 +38,7 @@ export function ListingFields({ form: { control, setFocus, setValue } }: Listing
         name="title"
         label={t('market.fields.title')}
         autoCapitalize="words"
-        {...chainTo('price')}
+        {...getNextFieldProps('price')}
       />
       <View className="flex-row gap-3">
         <MaskedField
@@ -47,7 +49,7 @@ export function ListingFields({ form: { control, setFocus, setValue } }: Listing
           hint={t('market.form.priceHint')}
           inputMode="decimal"
           className="flex-1"
-          {...chainTo('isbn')}
+          {...getNextFieldProps('isbn')}
         />
         <Controller
           control={control}
@@ -60,14 +62,13 @@ export function ListingFields({ form: { control, setFocus, setValue } }: Listing
         control={control}
         name="condition"
         render={({ field }) => (
-          <Field label={t('market.fields.condition')} hint={t(`market.conditionHints.${field.value}`)}>
-            <SegmentedControl
-              label={t('market.fields.condition')}
-              options={conditions}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          </Field>
+          <Select
+            label={t('market.fields.condition')}
+            hint={t(`market.conditionHints.${field.value}`)}
+            options={conditions}
+            value={field.value}
+            onChange={field.onChange}
+          />
         )}
       />
       <MaskedField
@@ -84,7 +85,7 @@ export function ListingFields({ form: { control, setFocus, setValue } }: Listing
             <ScanButton onScan={(isbn) => setValue('isbn', maskIsbn(isbn), { shouldValidate: true })} />
           </View>
         }
-        {...chainTo('courseCode')}
+        {...getNextFieldProps('courseCode')}
       />
       <FormTextField
         control={control}
@@ -94,14 +95,14 @@ export function ListingFields({ form: { control, setFocus, setValue } }: Listing
         placeholder="MATH 101"
         autoCapitalize="characters"
         autoCorrect={false}
-        {...chainTo('author')}
+        {...getNextFieldProps('author')}
       />
       <FormTextField
         control={control}
         name="author"
         label={getOptionalLabel('author')}
         autoCapitalize="words"
-        {...chainTo('description')}
+        {...getNextFieldProps('description')}
       />
       <FormTextField
         control={control}

@@ -1,13 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { I18nManager, type NativeScrollEvent, ScrollView, View } from 'react-native';
 import type { Schemas } from '../../services/api/types';
 import { Touchable } from '../ui/Touchable';
 import { UploadImage } from '../uploads/UploadImage';
 import { BookCover } from './BookCover';
 
 const PAGER_HEIGHT = 320;
+
+function getPageIndex({ contentOffset, contentSize, layoutMeasurement: { width } }: NativeScrollEvent): number {
+  // In a right-to-left layout a phone measures from the last page, and a browser reports a negative offset.
+  const offset = I18nManager.isRTL ? contentSize.width - width - contentOffset.x : Math.abs(contentOffset.x);
+  return Math.round(offset / width);
+}
 
 function PhotoPager({ photoUrls }: { photoUrls: string[] }): ReactElement {
   const { t } = useTranslation();
@@ -25,7 +31,7 @@ function PhotoPager({ photoUrls }: { photoUrls: string[] }): ReactElement {
           pagingEnabled
           showsHorizontalScrollIndicator={false}
           scrollEventThrottle={32}
-          onScroll={({ nativeEvent }) => setPageIndex(Math.round(Math.abs(nativeEvent.contentOffset.x) / pageWidth))}
+          onScroll={({ nativeEvent }) => setPageIndex(getPageIndex(nativeEvent))}
         >
           {photoUrls.map((url, index) => (
             <Touchable

@@ -1,13 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { limits } from '../../services/api/limits.gen';
 import { Icon } from '../ui/Icon';
 import { SearchField } from '../ui/SearchField';
 import { Touchable } from '../ui/Touchable';
 import { FilterSheet, type MarketFilters } from './FilterSheet';
 import { ScanButton } from './ScanButton';
-
-const MAX_QUERY_LENGTH = 200;
 
 type MarketSearchBarProps = {
   text: string;
@@ -44,7 +43,7 @@ export function MarketSearchBar({
           value={text}
           onChangeText={onChangeText}
           placeholder={t('market.searchPlaceholder')}
-          maxLength={MAX_QUERY_LENGTH}
+          maxLength={limits.SearchText.maxLength}
           trailing={<ScanButton onScan={onChangeText} />}
         />
       </View>

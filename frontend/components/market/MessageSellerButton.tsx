@@ -15,8 +15,9 @@ export function MessageSellerButton({ listing }: { listing: Schemas['Listing'] }
   const isReadOnly = useIsReadOnly();
 
   // A promise, not a mutate callback: sign-in resets the listing's query, which remounts this button.
-  function openChat(): void {
-    chatStart.mutateAsync(listing.id).then(({ id }) => navigation.navigate('Chat', { id }), showError);
+  async function openChat(): Promise<void> {
+    const { id } = await chatStart.mutateAsync(listing.id);
+    if (navigation.isFocused()) navigation.navigate('Chat', { id });
   }
 
   const isSold = listing.status === 'sold';
@@ -26,7 +27,7 @@ export function MessageSellerButton({ listing }: { listing: Schemas['Listing'] }
       label={t(isSold ? 'market.statuses.sold' : 'market.listing.messageSeller')}
       isDisabled={isReadOnly || isSold}
       isLoading={chatStart.isPending}
-      onPress={() => runAsStudent(openChat)}
+      onPress={() => runAsStudent(() => void openChat().catch(showError))}
     />
   );
 }

@@ -1,9 +1,9 @@
 import { CameraView, useCameraPermissions } from 'expo-camera';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { openSettings } from 'expo-linking';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AppState, StyleSheet, View } from 'react-native';
 import { parseIsbn } from '../../utils/market/isbn';
 import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
@@ -14,12 +14,24 @@ type ScanProps = { onScan: (isbn: string) => void };
 
 function Viewfinder({ onScan }: ScanProps): ReactElement {
   const { t } = useTranslation();
-  const [permission, requestPermission] = useCameraPermissions({ request: true });
+  const [permission, requestPermission, readPermission] = useCameraPermissions({ request: true });
   const [status, setStatus] = useState<'hint' | 'notIsbn' | 'unavailable'>('hint');
+  // The camera reports a barcode in every frame, and keeps running while the sheet closes.
+  const hasScanned = useRef(false);
+
+  // The hook does not notice a permission that was granted in the phone's settings.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') void readPermission();
+    });
+    return () => subscription.remove();
+  }, [readPermission]);
 
   function handleBarcode({ data }: { data: string }): void {
+    if (hasScanned.current) return;
     const parsed = parseIsbn(data);
     if (parsed.error) return setStatus('notIsbn');
+    hasScanned.current = true;
     void notificationAsync(NotificationFeedbackType.Success);
     onScan(parsed.isbn);
   }

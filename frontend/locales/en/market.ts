@@ -6,7 +6,6 @@ export const market = {
   sellBook: 'Sell a book',
   free: 'Free',
   price: '{{currency}}\u00A0{{amount}}',
-  currencySymbols: {},
   empty: 'No books listed here yet.',
   emptyHint: 'Finished a course? Someone needs that book next term.',
   noMatches: 'No books match',
@@ -19,7 +18,7 @@ export const market = {
     good: 'Some notes or light wear.',
     fair: 'Well used, with every page readable.',
   },
-  statuses: { active: 'Available', reserved: 'Reserved', sold: 'Sold', hidden: 'Hidden' },
+  statuses: { reserved: 'Reserved', sold: 'Sold', hidden: 'Hidden' },
   fields: {
     photos: 'Photos',
     title: 'Title',

@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useCameraPermissions } from 'expo-camera';
+import { AppState } from 'react-native';
 import { buildListing, CURRENCIES } from '../../../tests/marketData';
 import { buildUser, closeApp, getSentBodies, renderApp, server } from '../../../tests/renderApp';
 
@@ -23,9 +24,11 @@ function publish(fields: Record<string, string>) {
 }
 
 async function openScanner(permission: { granted: boolean; canAskAgain: boolean }) {
-  jest.mocked(useCameraPermissions).mockReturnValue([permission, jest.fn()] as never);
+  const readPermission = jest.fn();
+  jest.mocked(useCameraPermissions).mockReturnValue([permission, jest.fn(), readPermission] as never);
   await openForm();
   fireEvent.press(screen.getByRole('button', { name: 'Scan barcode' }));
+  return readPermission;
 }
 
 test.each([
@@ -87,6 +90,15 @@ test('a denied camera points to the settings', async () => {
   await openScanner({ granted: false, canAskAgain: false });
 
   expect(screen.getByRole('button', { name: 'Open settings' })).toBeOnTheScreen();
+});
+
+test('the camera permission is read again on return from the settings', async () => {
+  const readPermission = await openScanner({ granted: false, canAskAgain: false });
+  const [, listener] = jest.mocked(AppState.addEventListener).mock.lastCall ?? [];
+
+  act(() => listener?.('active'));
+
+  expect(readPermission).toHaveBeenCalled();
 });
 
 test('an edit keeps the fields that were not changed', async () => {

@@ -2,6 +2,7 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListingForm, ListingFormFallback } from '../../../components/market/ListingForm';
+import { isRemoved } from '../../../components/ui/QueryFallback';
 import { updateListing } from '../../../hooks/market/listingWrites';
 import { useListing } from '../../../hooks/market/useListings';
 import type { Schemas } from '../../../services/api/types';
@@ -35,7 +36,7 @@ export function EditListingScreen({ route }: StaticScreenProps<{ id: string }>):
     showToast({ message: t('market.form.saved'), tone: 'success' });
   }
 
-  if (!query.data) return <ListingFormFallback title={t('market.form.editTitle')} query={query} />;
+  if (!query.data || isRemoved(query)) return <ListingFormFallback title={t('market.form.editTitle')} query={query} />;
   return (
     <ListingForm
       title={t('market.form.editTitle')}

@@ -19,8 +19,11 @@ export function MarketScreen(): ReactElement {
   const { t } = useTranslation();
   const sellAction = useSellAction();
   const [text, setText] = useState('');
-  const [filters, setFilters] = useState(NO_FILTERS);
-  const university = useUser()?.university ?? filters.university;
+  const [chosenFilters, setFilters] = useState(NO_FILTERS);
+  const ownUniversity = useUser()?.university;
+  // The university that a guest chose stops being a filter at sign-in.
+  const filters = ownUniversity ? { ...chosenFilters, university: null } : chosenFilters;
+  const university = ownUniversity ?? filters.university;
   const search = {
     universityId: university?.id,
     q: useDebouncedValue(text.trim()) || undefined,

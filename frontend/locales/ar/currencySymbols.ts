@@ -1,0 +1,20 @@
+/** A currency that is not listed is shown by its code, as every currency is in English. */
+export const arabicCurrencySymbols: Record<string, string> = {
+  AED: 'د.إ',
+  BHD: 'د.ب',
+  DZD: 'د.ج',
+  EGP: 'ج.م',
+  IQD: 'د.ع',
+  JOD: 'د.أ',
+  KWD: 'د.ك',
+  LBP: 'ل.ل',
+  LYD: 'د.ل',
+  MAD: 'د.م',
+  OMR: 'ر.ع',
+  QAR: 'ر.ق',
+  SAR: 'ر.س',
+  SDG: 'ج.س',
+  SYP: 'ل.س',
+  TND: 'د.ت',
+  YER: 'ر.ي',
+};

@@ -6,6 +6,7 @@ export function ChipRow({ children }: PropsWithChildren): ReactElement {
   return (
     <ScrollView
       horizontal
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       className="-mx-5 grow-0"
       contentContainerClassName="gap-2 px-5"

@@ -52,12 +52,12 @@ export function EntryActions({ entry }: { entry: Entry }): ReactElement | null {
 
 function SaveButton({ entry }: { entry: Entry<'professor' | 'course'> }): ReactElement {
   const { t } = useTranslation();
-  const toggleSaved = useSaveEntry(entry);
+  const { isSaved, toggleSaved } = useSaveEntry(entry);
   return (
     <IconButton
-      icon={entry.isSaved ? 'bookmark' : 'bookmark-outline'}
-      tone={entry.isSaved ? 'link' : 'foreground'}
-      label={t(entry.isSaved ? 'ratings.saved.unsave' : 'ratings.saved.save')}
+      icon={isSaved ? 'bookmark' : 'bookmark-outline'}
+      tone={isSaved ? 'link' : 'foreground'}
+      label={t(isSaved ? 'ratings.saved.unsave' : 'ratings.saved.save')}
       onPress={toggleSaved}
     />
   );

@@ -15,8 +15,7 @@ import { Text } from '../ui/Text';
 
 type EntrySummary = Schemas['EntrySummary'];
 
-type EntryPickerSheetProps<Choice> = {
-  title: string;
+type EntrySearchProps<Choice> = {
   type: Schemas['SavedEntryType'];
   universityId: string;
   /** The likeliest choices. They come first until the user types. */
@@ -25,20 +24,32 @@ type EntryPickerSheetProps<Choice> = {
   renderChoice: (choice: Choice | EntrySummary) => ReactElement;
   /** Offers to add an entry that is missing; receives the search text. */
   onAdd?: (text: string) => void;
-  onClose: () => void;
 };
+
+type EntryPickerSheetProps<Choice> = EntrySearchProps<Choice> & { title: string; onClose: () => void };
 
 /** A sheet that searches one university's professors or courses. */
 export function EntryPickerSheet<Choice extends { id: string }>({
   title,
+  onClose,
+  ...searchProps
+}: EntryPickerSheetProps<Choice>): ReactElement {
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <EntrySearch {...searchProps} />
+    </Sheet>
+  );
+}
+
+/** Holds the search text inside the sheet, whose portal delivers props one render late and would reset the input. */
+function EntrySearch<Choice extends { id: string }>({
   type,
   universityId,
   suggestions,
   excludedIds = [],
   renderChoice,
   onAdd,
-  onClose,
-}: EntryPickerSheetProps<Choice>): ReactElement {
+}: EntrySearchProps<Choice>): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const searchText = useDebouncedValue(text.trim());
@@ -55,7 +66,7 @@ export function EntryPickerSheet<Choice extends { id: string }>({
   );
 
   return (
-    <Sheet title={title} onClose={onClose}>
+    <>
       <SearchField
         value={text}
         onChangeText={setText}
@@ -84,6 +95,6 @@ export function EntryPickerSheet<Choice extends { id: string }>({
           </Text>
         )}
       </View>
-    </Sheet>
+    </>
   );
 }

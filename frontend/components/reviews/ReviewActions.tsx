@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { confirmAndDeleteReview } from '../../hooks/reviews/reviewWrites';
 import { useHelpfulVote } from '../../hooks/reviews/useHelpfulVote';
 import { formatCount } from '../../locales/format';
 import { runAsStudent } from '../../services/account/access';
 import type { Schemas } from '../../services/api/types';
 import { openReportSheet } from '../../services/moderation/report';
 import { openReviewForm } from '../../services/ratings/navigation';
-import { confirmAndDeleteReview } from '../../services/reviews/deleteReview';
 import { IconButton } from '../ui/IconButton';
 import { StatusLabel } from '../ui/StatusLabel';
 import { Touchable } from '../ui/Touchable';
@@ -16,21 +16,22 @@ type ActionsProps = { review: Schemas['Review'] };
 
 export function ReaderActions({ review }: ActionsProps): ReactElement {
   const { t } = useTranslation();
-  const toggleVote = useHelpfulVote(review);
-  const voteCount = formatCount(review.helpfulCount);
-  const label = review.helpfulCount > 0 ? t('reviews.helpfulWithCount', { voteCount }) : t('reviews.helpful');
+  const { shownReview, toggleVote } = useHelpfulVote(review);
+  const { isHelpful, helpfulCount } = shownReview;
+  const voteCount = formatCount(helpfulCount);
+  const label = helpfulCount > 0 ? t('reviews.helpfulWithCount', { voteCount }) : t('reviews.helpful');
   return (
     <View className="-me-2 flex-row items-center">
       <Touchable
         role="checkbox"
-        aria-checked={review.isHelpful}
+        aria-checked={isHelpful}
         aria-label={label}
         onPress={toggleVote}
         className="min-h-11 justify-center px-2"
       >
         <StatusLabel
-          icon={review.isHelpful ? 'thumbs-up' : 'thumbs-up-outline'}
-          tone={review.isHelpful ? 'link' : 'muted'}
+          icon={isHelpful ? 'thumbs-up' : 'thumbs-up-outline'}
+          tone={isHelpful ? 'link' : 'muted'}
           label={label}
         />
       </Touchable>

@@ -9,22 +9,20 @@ import { buildEntryQuery, type Entry, updateCachedEntry } from '../../services/r
 import { savedEntriesQuery } from '../../services/ratings/saved';
 import { showToast } from '../../stores/overlays';
 
-/** Returns a function that toggles whether the entry is saved, after any sign-in. */
-export function useSaveEntry({ id, type, isSaved }: Entry<'professor' | 'course'>): () => void {
+/** Shows a save at once. The cache holds only confirmed saves, so a failure rolls back by itself. */
+export function useSaveEntry(entry: Entry<'professor' | 'course'>): { isSaved: boolean; toggleSaved: () => void } {
+  const { id, type } = entry;
   const { t } = useTranslation();
-  const { mutate } = useMutation({
+  const { mutate, isPending, variables } = useMutation({
     // Quick taps reach the server in order.
     scope: { id: `save:${id}` },
     mutationFn: (shouldSave: boolean) =>
       shouldSave
         ? api.put('/me/saved-entries/{id}', { path: { id }, body: { targetType: type } })
         : api.delete('/me/saved-entries/{id}', { path: { id } }),
-    onMutate: (shouldSave) => {
-      void selectionAsync();
-      updateCachedEntry(id, { isSaved: shouldSave });
-    },
-    onError: (_error, shouldSave) => updateCachedEntry(id, { isSaved: !shouldSave }),
+    onMutate: () => void selectionAsync(),
     onSuccess: async (_response, shouldSave) => {
+      updateCachedEntry(id, { isSaved: shouldSave });
       const action = { label: t('ratings.saved.view'), onPress: () => navigationRef.navigate('Saved') };
       if (shouldSave) showToast({ message: t('ratings.saved.confirmation'), tone: 'success', action });
       void queryClient.invalidateQueries({ queryKey: ['profile'] });
@@ -33,5 +31,6 @@ export function useSaveEntry({ id, type, isSaved }: Entry<'professor' | 'course'
       await queryClient.prefetchQuery({ ...buildEntryQuery(type, id), staleTime: 0 });
     },
   });
-  return () => runAsStudent(() => mutate(!isSaved));
+  const isSaved = isPending ? variables : entry.isSaved;
+  return { isSaved, toggleSaved: () => runAsStudent(() => mutate(!isSaved)) };
 }

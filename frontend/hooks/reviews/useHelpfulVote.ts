@@ -9,32 +9,26 @@ import { updatePagedItems } from '../usePagedQuery';
 type Review = Schemas['Review'];
 type Vote = { id: string; isHelpful: boolean };
 
-function showVote({ id, isHelpful }: Vote): void {
-  updatePagedItems<Review>(REVIEW_LIST_KEY, (reviews) =>
-    reviews.map((review) =>
-      review.id === id && review.isHelpful !== isHelpful
-        ? { ...review, isHelpful, helpfulCount: review.helpfulCount + (isHelpful ? 1 : -1) }
-        : review,
-    ),
-  );
+/** Returns the same object for another review, such as one that the list has recycled the row for. */
+function applyVote(review: Review, { id, isHelpful }: Vote): Review {
+  if (review.id !== id || review.isHelpful === isHelpful) return review;
+  return { ...review, isHelpful, helpfulCount: review.helpfulCount + (isHelpful ? 1 : -1) };
 }
 
-/** Returns a function that toggles the user's helpful vote. The list keeps its order until it is refetched. */
-export function useHelpfulVote(review: Review): () => void {
-  const { mutate } = useMutation({
+/** Shows a vote at once. The cache holds only confirmed votes, so a failure rolls back by itself. */
+export function useHelpfulVote(review: Review): { shownReview: Review; toggleVote: () => void } {
+  const { mutate, isPending, variables } = useMutation({
     // Quick taps reach the server in order.
     scope: { id: 'helpful-vote' },
     mutationFn: ({ id, isHelpful }: Vote) =>
       isHelpful
         ? api.put('/reviews/{id}/helpful-vote', { path: { id } })
         : api.delete('/reviews/{id}/helpful-vote', { path: { id } }),
-    onMutate: (vote) => {
-      void selectionAsync();
-      showVote(vote);
-    },
-    // After a sign-in, a refetch can overwrite the optimistic state.
-    onSuccess: (_response, vote) => showVote(vote),
-    onError: (_error, vote) => showVote({ ...vote, isHelpful: !vote.isHelpful }),
+    onMutate: () => void selectionAsync(),
+    onSuccess: (_response, vote) =>
+      updatePagedItems<Review>(REVIEW_LIST_KEY, (reviews) => reviews.map((item) => applyVote(item, vote))),
   });
-  return () => runAsStudent(() => mutate({ id: review.id, isHelpful: !review.isHelpful }));
+  const shownReview = isPending ? applyVote(review, variables) : review;
+  const toggleVote = (): void => runAsStudent(() => mutate({ id: review.id, isHelpful: !shownReview.isHelpful }));
+  return { shownReview, toggleVote };
 }

@@ -8,10 +8,11 @@ import { limits } from '../../services/api/limits.gen';
 import { reviewTagValues } from '../../services/api/schema.gen';
 import type { Schemas } from '../../services/api/types';
 import type { Entry } from '../../services/ratings/entries';
-import { applyOwnReview, buildDraftName } from '../../services/reviews/reviews';
+import { buildDraftName } from '../../services/reviews/reviews';
 import { showToast } from '../../stores/overlays';
 import { SCORE_NAMES } from '../../utils/reviews/scores';
 import { type DraftForm, useDraftForm } from '../useDraftForm';
+import { applyOwnReview } from './reviewWrites';
 
 export type ReviewValues = {
   /** 0 is a score that is not chosen yet. */

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { Schemas } from '../../../services/api/types';
 import { getDevice } from '../../../services/device';
+import { queryClient } from '../../../services/queryClient';
 import { algebra, buildReview, getLastQuery, replyWithItems, replyWithProfessor } from '../../../tests/ratingsFixtures';
 import { buildUser, getCurrentRoute, renderApp, server, setOffline } from '../../../tests/renderApp';
 
@@ -71,6 +72,21 @@ test('a failed vote is taken back', async () => {
 
   await screen.findByText(/can't reach Zameel/);
   expect(await screen.findByRole('checkbox', { name: 'Helpful · 2' })).not.toBeChecked();
+});
+
+test('a vote and its removal that both fail leave no vote', async () => {
+  let failRequests = () => {};
+  const failure = new Promise<[number]>((resolve) => (failRequests = () => resolve([500])));
+  server.onAny('/reviews/review-1/helpful-vote').reply(() => failure);
+  await openProfessor();
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'Helpful · 2' }));
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'Helpful · 3' }));
+  await screen.findByRole('checkbox', { name: 'Helpful · 2' });
+
+  failRequests();
+
+  await waitFor(() => expect(queryClient.isMutating()).toBe(0));
+  expect(screen.getByRole('checkbox', { name: 'Helpful · 2' })).not.toBeChecked();
 });
 
 test('Share sends the deep link', async () => {

@@ -51,7 +51,7 @@ func planCourses(tx *gorm.DB, rows []row, changes *changeSet[model.Course]) erro
 		}
 		match := cmp.Or(storedByCode[universityID+course.CodeKey], storedByID[course.ID])
 		if match == nil {
-			changes.add(course.ID, course)
+			changes.addEntry(course.ID, course)
 			continue
 		}
 		// No moderator has read the title of a pending course, so the file's title replaces it.

@@ -44,7 +44,7 @@ type changeSet[Entry any] struct {
 	entries map[string]*Entry
 }
 
-func (changes *changeSet[Entry]) add(id string, entry *Entry) {
+func (changes *changeSet[Entry]) addEntry(id string, entry *Entry) {
 	changes.AddedCount++
 	changes.entries[id] = entry
 }

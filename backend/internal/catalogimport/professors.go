@@ -31,7 +31,7 @@ type professorIndex struct {
 	departments map[string]string
 }
 
-func (index professorIndex) add(professor *model.Professor, foldedName string) {
+func (index professorIndex) addProfessor(professor *model.Professor, foldedName string) {
 	index.byID[professor.ID] = professor
 	if professor.Status != api.EntryStatusRejected {
 		index.byName[professor.UniversityID+foldedName] = append(index.byName[professor.UniversityID+foldedName], professor)
@@ -71,7 +71,7 @@ func planProfessors(tx *gorm.DB, rows []row, changes *changeSet[model.Professor]
 	}
 	index := professorIndex{byID: map[string]*model.Professor{}, byName: map[string][]*model.Professor{}, departments: map[string]string{}}
 	for _, professor := range stored {
-		index.add(professor, textnorm.Fold(professor.Name))
+		index.addProfessor(professor, textnorm.Fold(professor.Name))
 		if professor.Status == api.EntryStatusApproved {
 			index.internDepartment(professor.UniversityID, professor.Department, textnorm.Fold(professor.Department))
 		}
@@ -98,6 +98,6 @@ func planProfessor(source *row, universityID string, index professorIndex, chang
 	professor := &model.Professor{
 		ID: id, UniversityID: universityID, Name: name, NameAr: nameAr, Department: department, Status: api.EntryStatusApproved,
 	}
-	index.add(professor, foldedName)
-	changes.add(id, professor)
+	index.addProfessor(professor, foldedName)
+	changes.addEntry(id, professor)
 }

@@ -96,7 +96,7 @@ func addUnmatchedRows(fileRows []*candidate, universities []*model.University, c
 			continue
 		}
 		namesakes[key] = append(namesakes[key], fileRow)
-		changes.add(fileRow.ID, fileRow.University)
+		changes.addEntry(fileRow.ID, fileRow.University)
 	}
 }
 

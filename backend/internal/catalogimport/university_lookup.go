@@ -29,7 +29,7 @@ func resolveUniversities(tx *gorm.DB, rows []row) ([]string, error) {
 	for index := range rows {
 		cell := rows[index].getCell("university")
 		if _, isResolved := matchesByCell[cell]; !isResolved {
-			matchesByCell[cell] = lookup.find(cell)
+			matchesByCell[cell] = lookup.findUniversities(cell)
 		}
 		switch matches := matchesByCell[cell]; {
 		case cell == "":
@@ -73,7 +73,7 @@ func loadUniversityLookup(tx *gorm.DB) (universityLookup, error) {
 	return lookup, err
 }
 
-func (lookup universityLookup) find(cell string) []*model.University {
+func (lookup universityLookup) findUniversities(cell string) []*model.University {
 	host, folded := getHost(cell), textnorm.Fold(cell)
 	for _, matches := range [][]*model.University{
 		lookup.byID[cell], lookup.byDomain[host], lookup.byName[folded], lookup.byAlias[folded], lookup.byWebsite[host],

@@ -62,7 +62,7 @@ func (service *Service) ApplyOperations(ctx context.Context, viewer *model.User,
 				result.Rejections = append(result.Rejections, api.GpaRejection{OperationID: operation.ID, Code: *outcome.RejectionCode})
 			}
 		}
-		record.compact()
+		record.compactTerms()
 		result.Record = record.GpaRecord
 		return saveRecord(tx, &user, record, newOutcomes)
 	})

@@ -9,8 +9,8 @@ import (
 // retainedTombstoneCount is the number of deleted terms in a record, and of deleted courses in a term, that can be restored.
 const retainedTombstoneCount = 10
 
-// compact drops the oldest tombstones and renumbers the terms.
-func (record *mergedRecord) compact() {
+// compactTerms drops the oldest tombstones and renumbers the terms.
+func (record *mergedRecord) compactTerms() {
 	record.Terms = dropOldTombstones(record.Terms, getTermDeletion)
 	for index := range record.Terms {
 		term := &record.Terms[index]

@@ -37,7 +37,7 @@ func (server *Server) guardOperations(operations map[string]operation) gin.Handl
 }
 
 func (server *Server) checkRequest(c *gin.Context, operation operation) error {
-	if err := server.authenticate(c); err != nil {
+	if err := server.authenticateRequest(c); err != nil {
 		return err
 	}
 	if err := checkAccess(getViewer(c), operation.access); err != nil {
@@ -49,7 +49,7 @@ func (server *Server) checkRequest(c *gin.Context, operation operation) error {
 	return validateRequest(c, operation)
 }
 
-func (server *Server) authenticate(c *gin.Context) error {
+func (server *Server) authenticateRequest(c *gin.Context) error {
 	token := getBearerToken(c)
 	if token == "" {
 		return nil

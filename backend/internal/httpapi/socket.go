@@ -90,12 +90,12 @@ func (session socketSession) handleFrame(ctx context.Context, connection *realti
 		sendSocketError(connection, frame, apperror.NewInvalid("a frame must be a JSON object with event and data"))
 	} else if frame.Event == "ping" {
 		connection.Send("pong", struct{}{})
-	} else if err := session.dispatch(ctx, connection, frame); err != nil {
+	} else if err := session.dispatchEvent(ctx, connection, frame); err != nil {
 		sendSocketError(connection, frame, err)
 	}
 }
 
-func (session socketSession) dispatch(ctx context.Context, connection *realtime.Connection, frame clientFrame) error {
+func (session socketSession) dispatchEvent(ctx context.Context, connection *realtime.Connection, frame clientFrame) error {
 	event, isKnown := session.events[frame.Event]
 	if !isKnown {
 		return apperror.NewInvalid("event %q is unknown", frame.Event)

@@ -54,12 +54,12 @@ func (service *Service) Notify(ctx context.Context, notice Notice) {
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), notifyTimeout)
 	defer cancel()
 	// A foreign key violation means that the subject or an account was deleted meanwhile.
-	if err := service.deliver(ctx, notice); err != nil && !database.IsForeignKeyViolation(err) {
+	if err := service.deliverNotice(ctx, notice); err != nil && !database.IsForeignKeyViolation(err) {
 		slog.ErrorContext(ctx, "notification not delivered", "kind", notice.Kind, "error", err)
 	}
 }
 
-func (service *Service) deliver(ctx context.Context, notice Notice) error {
+func (service *Service) deliverNotice(ctx context.Context, notice Notice) error {
 	var actorID *string
 	if notice.ActorID != "" {
 		actorID = &notice.ActorID

@@ -57,8 +57,8 @@ func (hub *Hub) Serve(writer http.ResponseWriter, request *http.Request, respons
 		cancel:        cancel,
 	}
 	// Registered before the handshake ends, so a client that fetches on open misses no event.
-	hub.register(client.UserID, connection)
-	defer hub.unregister(client.UserID, connection)
+	hub.registerConnection(client.UserID, connection)
+	defer hub.unregisterConnection(client.UserID, connection)
 
 	socket, err := upgrader.Upgrade(writer, request, responseHeader)
 	if err != nil {
@@ -70,7 +70,7 @@ func (hub *Hub) Serve(writer http.ResponseWriter, request *http.Request, respons
 
 // Send queues one event for this connection only.
 func (connection *Connection) Send(event string, data any) {
-	connection.enqueue(encodeFrame(event, data))
+	connection.enqueueFrame(encodeFrame(event, data))
 }
 
 // Close ends the connection; the client reconnects and refetches.
@@ -78,8 +78,8 @@ func (connection *Connection) Close() {
 	connection.cancel()
 }
 
-// enqueue never blocks: a client that does not read fast enough is disconnected.
-func (connection *Connection) enqueue(frame []byte) {
+// enqueueFrame never blocks: a client that does not read fast enough is disconnected.
+func (connection *Connection) enqueueFrame(frame []byte) {
 	select {
 	case connection.frames <- frame:
 	default:

@@ -46,22 +46,22 @@ func NewHub(client *redis.Client, prefix string) *Hub {
 
 // PublishToUsers implements platform.EventPublisher.
 func (hub *Hub) PublishToUsers(ctx context.Context, userIDs []string, event string, data any) {
-	hub.publish(ctx, envelope{UserIDs: userIDs, Frame: encodeFrame(event, data)})
+	hub.publishEnvelope(ctx, envelope{UserIDs: userIDs, Frame: encodeFrame(event, data)})
 }
 
 // PublishToAll implements platform.EventPublisher.
 func (hub *Hub) PublishToAll(ctx context.Context, event string, data any) {
-	hub.publish(ctx, envelope{IsForAll: true, Frame: encodeFrame(event, data)})
+	hub.publishEnvelope(ctx, envelope{IsForAll: true, Frame: encodeFrame(event, data)})
 }
 
 // RevalidateSessions implements platform.EventPublisher.
 func (hub *Hub) RevalidateSessions(ctx context.Context, userID string) {
-	hub.publish(ctx, envelope{UserIDs: []string{userID}})
+	hub.publishEnvelope(ctx, envelope{UserIDs: []string{userID}})
 }
 
-// publish delivers locally first, so that connections on this replica do not depend on Redis.
-func (hub *Hub) publish(ctx context.Context, message envelope) {
-	hub.deliver(message)
+// publishEnvelope delivers locally first, so that connections on this replica do not depend on Redis.
+func (hub *Hub) publishEnvelope(ctx context.Context, message envelope) {
+	hub.deliverEnvelope(message)
 	message.ReplicaID = hub.replicaID
 	payload, err := json.Marshal(message)
 	if err == nil {
@@ -81,7 +81,7 @@ func (hub *Hub) Start(ctx context.Context) (stop func()) {
 	var relay sync.WaitGroup
 	relay.Go(func() {
 		for received := range subscription.ChannelWithSubscriptions(redis.WithChannelSize(relayBufferSize)) {
-			hub.relay(received)
+			hub.relayMessage(received)
 		}
 	})
 	return func() {
@@ -95,27 +95,27 @@ func (hub *Hub) Start(ctx context.Context) (stop func()) {
 
 const relayBufferSize = 4096
 
-func (hub *Hub) relay(received any) {
+func (hub *Hub) relayMessage(received any) {
 	switch typed := received.(type) {
 	case *redis.Subscription:
 		// Redis reconnected; the events of the outage are gone.
-		hub.deliver(envelope{IsForAll: true, Frame: encodeFrame(ResyncEvent, struct{}{})})
+		hub.deliverEnvelope(envelope{IsForAll: true, Frame: encodeFrame(ResyncEvent, struct{}{})})
 	case *redis.Message:
 		var message envelope
 		if err := json.Unmarshal([]byte(typed.Payload), &message); err != nil {
 			slog.Error("relayed event is malformed", "error", err)
 		} else if message.ReplicaID != hub.replicaID {
-			hub.deliver(message)
+			hub.deliverEnvelope(message)
 		}
 	}
 }
 
-func (hub *Hub) deliver(message envelope) {
+func (hub *Hub) deliverEnvelope(message envelope) {
 	for _, connection := range hub.listConnections(message) {
 		if len(message.Frame) == 0 {
 			connection.requestRevalidation()
 		} else {
-			connection.enqueue(message.Frame)
+			connection.enqueueFrame(message.Frame)
 		}
 	}
 }
@@ -137,8 +137,8 @@ func (hub *Hub) listConnections(message envelope) []*Connection {
 
 const maxConnectionsPerUser = 10
 
-// register closes the user's oldest connection when the new one passes maxConnectionsPerUser.
-func (hub *Hub) register(userID string, connection *Connection) {
+// registerConnection closes the user's oldest connection when the new one passes maxConnectionsPerUser.
+func (hub *Hub) registerConnection(userID string, connection *Connection) {
 	hub.mutex.Lock()
 	defer hub.mutex.Unlock()
 	userConnections := hub.connections[userID]
@@ -149,7 +149,7 @@ func (hub *Hub) register(userID string, connection *Connection) {
 	hub.connections[userID] = append(userConnections, connection)
 }
 
-func (hub *Hub) unregister(userID string, connection *Connection) {
+func (hub *Hub) unregisterConnection(userID string, connection *Connection) {
 	hub.mutex.Lock()
 	defer hub.mutex.Unlock()
 	hub.connections[userID] = slices.DeleteFunc(hub.connections[userID], func(other *Connection) bool {

@@ -57,7 +57,7 @@ func (service *Service) CastVote(ctx context.Context, viewer *model.User, postID
 		return api.Post{}, result.Error
 	}
 	if result.RowsAffected > 0 {
-		service.voteUpdates.schedule(postID)
+		service.voteUpdates.scheduleCall(postID)
 	}
 	return service.GetPost(ctx, viewer, postID)
 }

@@ -20,7 +20,7 @@ func newThrottle(interval time.Duration, callback func(key string)) *throttle {
 	return &throttle{interval: interval, callback: callback, isPendingByKey: map[string]bool{}}
 }
 
-func (throttle *throttle) schedule(key string) {
+func (throttle *throttle) scheduleCall(key string) {
 	throttle.mutex.Lock()
 	defer throttle.mutex.Unlock()
 	_, isRunning := throttle.isPendingByKey[key]

@@ -12,11 +12,11 @@ func TestThrottleMergesSchedulesIntoOneTrailingCall(t *testing.T) {
 	synctest.Test(t, func(t *testing.T) {
 		start, callOffsets := time.Now(), make(chan time.Duration, 100)
 		throttle := newThrottle(time.Second, func(string) { callOffsets <- time.Since(start) })
-		throttle.schedule("poll")
+		throttle.scheduleCall("poll")
 		synctest.Wait()
 
 		for range 50 {
-			throttle.schedule("poll")
+			throttle.scheduleCall("poll")
 		}
 		<-time.After(time.Minute) // The clock of synctest is virtual.
 

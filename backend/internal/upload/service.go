@@ -20,5 +20,5 @@ func New(dependencies platform.Dependencies) *Service {
 
 // ListTasks returns the background work of this package.
 func (service *Service) ListTasks() []platform.Task {
-	return []platform.Task{{Name: SweepTaskName, Schedule: "*/10 * * * *", Run: service.sweep}}
+	return []platform.Task{{Name: SweepTaskName, Schedule: "*/10 * * * *", Run: service.deleteUnused}}
 }

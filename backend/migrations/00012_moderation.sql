@@ -92,7 +92,9 @@ CREATE TRIGGER reviews_queue_rewritten AFTER INSERT ON reviews
 CREATE TRIGGER reviews_queue_edited AFTER UPDATE OF text ON reviews
     FOR EACH ROW WHEN (NEW.status = 'hidden' AND NEW.text <> OLD.text)
     EXECUTE FUNCTION queue_hidden_item('review', 'author_id');
-CREATE TRIGGER listings_queue_edited AFTER UPDATE OF title, description, photo_urls, price ON listings
-    FOR EACH ROW WHEN (NEW.is_hidden AND (NEW.title, NEW.description, NEW.photo_urls, NEW.price)
-        <> (OLD.title, OLD.description, OLD.photo_urls, OLD.price))
+CREATE TRIGGER listings_queue_edited
+    AFTER UPDATE OF title, author, isbn, course_code, description, condition, price, currency, photo_urls ON listings
+    FOR EACH ROW WHEN (NEW.is_hidden AND
+        (NEW.title, NEW.author, NEW.isbn, NEW.course_code, NEW.description, NEW.condition, NEW.price, NEW.currency, NEW.photo_urls) <>
+        (OLD.title, OLD.author, OLD.isbn, OLD.course_code, OLD.description, OLD.condition, OLD.price, OLD.currency, OLD.photo_urls))
     EXECUTE FUNCTION queue_hidden_item('listing', 'seller_id');

@@ -125,6 +125,20 @@ func TestEditedHiddenListingReturnsToTheQueue(t *testing.T) {
 	assert.Equal(t, []string{listing.ID}, listIDs(f.moderator, "/moderation/queue"))
 }
 
+func TestHiddenListingReturnsToTheQueueAfterAnEditOfAnyField(t *testing.T) {
+	f := newFixture(t)
+	for field, value := range (JSON{"author": "Strang", "isbn": "9780306406157", "courseCode": "MATH 244", "condition": "fair", "currency": "AED"}) {
+		listing := f.createListing()
+		f.applyAction("hide", listing)
+		body := buildListingBody("Exam answers")
+		body[field] = value
+
+		f.author.Put("/listings/"+listing.ID, body).RequireSuccess()
+
+		assert.Contains(t, listIDs(f.moderator, "/moderation/queue"), listing.ID, field)
+	}
+}
+
 func TestHiddenItemStaysQueuedAfterItsReportersAreDeleted(t *testing.T) {
 	f := newFixture(t)
 	post := f.createPost()

@@ -2,6 +2,7 @@ package rating_test
 
 import (
 	"net/http"
+	"sync"
 	"testing"
 	"time"
 
@@ -58,4 +59,23 @@ func TestSaveBeyondTheLimitIsRefused(t *testing.T) {
 		"INSERT INTO saved_entries SELECT ?, 'course', gen_random_uuid(), now() FROM generate_series(1, 100)", student.User.ID).Error)
 
 	saveProfessor(student, campus.Professor.ID).RequireError(http.StatusConflict, "saved_limit")
+}
+
+func TestParallelSavesShareTheLimit(t *testing.T) {
+	campus := testserver.New(t).CreateCampus()
+	student := campus.NewStudent(campus.University)
+	require.NoError(t, campus.DB.Exec(
+		"INSERT INTO saved_entries SELECT ?, 'course', gen_random_uuid(), now() FROM generate_series(1, 99)", student.User.ID).Error)
+	var professorIDs []string
+	for range 8 {
+		professorIDs = append(professorIDs, campus.CreateProfessor(campus.University, "Ali Hassan").ID)
+	}
+
+	var saves sync.WaitGroup
+	for _, id := range professorIDs {
+		saves.Go(func() { saveProfessor(student, id) })
+	}
+	saves.Wait()
+
+	assert.Len(t, listSavedIDs(student), 1)
 }

@@ -13,7 +13,7 @@ const TOKENS = [
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
-  content: { relative: true, files: ['./app/**/*.tsx', './components/**/*.tsx'] },
+  content: [`${__dirname}/app/**/*.tsx`, `${__dirname}/components/**/*.tsx`],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   theme: {

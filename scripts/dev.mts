@@ -27,4 +27,5 @@ if (spawnSync('npm', ['run', '--silent', 'build:dev-server'], { stdio: 'inherit'
 
 startProcess('../.local/dev-server', ['-port', String(apiPort), ...process.argv.slice(2)], 'backend');
 while (!(await isServerReady())) await sleep(POLL_INTERVAL_MS);
-startProcess('expo', ['start', '--go', '--port', String(apiPort + 1), 'dev'], 'frontend');
+// NativeWind adds its styles to a phone's bundle only when the working directory is the Expo project.
+startProcess('expo', ['start', '--go', '--port', String(apiPort + 1)], 'frontend/dev');

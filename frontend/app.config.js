@@ -15,6 +15,16 @@ module.exports = {
   backgroundColor: background,
   userInterfaceStyle: 'automatic',
   platforms: ['ios', 'android'],
+  locales: {
+    ar: {
+      ios: {
+        CFBundleDisplayName: 'زميل',
+        NSCameraUsageDescription: 'يستخدم زميل الكاميرا لمسح الرمز الشريطي للكتاب.',
+        NSPhotoLibraryUsageDescription: 'يستخدم زميل الصور التي تختارها لمنشوراتك وإعلانات كتبك.',
+      },
+      android: { app_name: 'زميل' },
+    },
+  },
   ios: {
     bundleIdentifier: 'app.zameel',
     supportsTablet: true,

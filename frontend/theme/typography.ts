@@ -28,6 +28,8 @@ export function getFontFamily(weight: FontWeight, isArabic: boolean): string {
   return `${isArabic ? 'IBMPlexSansArabic' : 'Poppins'}_${WEIGHT_SUFFIXES[weight]}`;
 }
 
+export const MAX_FONT_SCALE = 2;
+
 export const textVariants = {
   display: { fontSize: 40, lineHeight: 52, weight: 'bold' },
   title: { fontSize: 28, lineHeight: 40, weight: 'bold' },

@@ -22,6 +22,20 @@ export function hasArabic(text: string): boolean {
   return /[\u0621-\u064A\u066E-\u06D3]/.test(text);
 }
 
+function foldText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\p{M}\s]/gu, '')
+    .replace(/ة/g, 'ه')
+    .replace(/ى/g, 'ي')
+    .toLowerCase();
+}
+
+/** Reports whether text contains searchText, whatever their case, spaces, accents and Arabic letter variants. */
+export function containsIgnoringMarks(text: string, searchText: string): boolean {
+  return foldText(text).includes(foldText(searchText));
+}
+
 /** Joins the parts that are present with a middle dot. */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');

@@ -2,7 +2,7 @@ import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-she
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
-import { getFontFamily } from '../../theme/typography';
+import { getFontFamily, MAX_FONT_SCALE } from '../../theme/typography';
 import { isRtlText } from '../../utils/direction';
 import { hasArabic } from '../../utils/text';
 
@@ -44,7 +44,7 @@ export function Input({
         placeholderTextColor={colors.muted}
         selectionColor={colors.link}
         keyboardAppearance={isDark ? 'dark' : 'light'}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         {...props}
         onFocus={(event) => {
           setIsFocused(true);

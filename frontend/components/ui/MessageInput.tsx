@@ -1,7 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { formatCount } from '../../locales/format';
+import { MAX_FONT_SCALE, textVariants } from '../../theme/typography';
 import { countCharacters } from '../../utils/text';
 import { Field } from './Field';
 import { IconButton } from './IconButton';
@@ -19,6 +20,7 @@ type MessageInputProps = {
 
 const COUNTER_THRESHOLD = 0.8;
 const MAX_HEIGHT = 132;
+const VERTICAL_PADDING = 23;
 
 /** The growing input and send button of a conversation. */
 export function MessageInput({
@@ -32,6 +34,8 @@ export function MessageInput({
 }: MessageInputProps): ReactElement {
   const { t } = useTranslation();
   const [contentHeight, setContentHeight] = useState(0);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const oneLineHeight = textVariants.body.lineHeight * fontScale + VERTICAL_PADDING;
   const characterCount = countCharacters(value);
   const isTooLong = characterCount > characterLimit;
   const isNearLimit = characterCount > characterLimit * COUNTER_THRESHOLD;
@@ -53,8 +57,8 @@ export function MessageInput({
           boxClassName="flex-1 rounded-3xl"
           style={
             value
-              ? { maxHeight: MAX_HEIGHT, minHeight: Math.min(Math.max(contentHeight, 46), MAX_HEIGHT) }
-              : { height: 46 }
+              ? { maxHeight: MAX_HEIGHT, minHeight: Math.min(Math.max(contentHeight, oneLineHeight), MAX_HEIGHT) }
+              : { height: oneLineHeight }
           }
         />
         <View className="pb-0.5">

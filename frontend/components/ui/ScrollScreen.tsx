@@ -13,7 +13,7 @@ export function ScrollScreen({
   ...screenProps
 }: ScreenProps & Pick<ScrollViewProps, 'refreshControl'>): ReactElement {
   return (
-    <Screen {...screenProps}>
+    <Screen {...screenProps} hasKeyboardPadding>
       <KeyboardAwareScrollView
         bottomOffset={FOCUSED_INPUT_CLEARANCE}
         keyboardShouldPersistTaps="handled"

@@ -1,11 +1,13 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { I18nManager, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 import { useTheme } from '../../theme/ThemeProvider';
 import { getFontFamily, getTextAlign } from '../../theme/typography';
+import { containsIgnoringMarks } from '../../utils/text';
 import { Field, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
+import { SearchField } from './SearchField';
 import type { Option } from './SegmentedControl';
 import { Text } from './Text';
 
@@ -20,6 +22,23 @@ type SelectProps<Value extends string> = Omit<FieldProps, 'counter'> & {
   pillIcon?: IconName;
 };
 
+function OptionSearch({ onSearch }: { onSearch: (text: string) => void }): ReactElement {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  return (
+    <View className="border-b border-outline p-2">
+      <SearchField
+        placeholder={t('common.search')}
+        value={text}
+        onChangeText={(newText) => {
+          setText(newText);
+          onSearch(newText);
+        }}
+      />
+    </View>
+  );
+}
+
 export function Select<Value extends string>({
   label,
   options,
@@ -33,7 +52,14 @@ export function Select<Value extends string>({
   const { t } = useTranslation();
   const { colors, isRtl } = useTheme();
   const textStyle = { fontSize: pillIcon ? 13 : 15, color: colors.foreground, textAlign: getTextAlign(isRtl) };
-  // The list opens in a Modal, outside the view that holds the theme's CSS variables, so it takes plain styles.
+  const startIcon = pillIcon ? (
+    <View className="me-1.5">
+      <Icon name={pillIcon} size={16} />
+    </View>
+  ) : null;
+  const endIcon = <Icon name="chevron-down" size={16} tone="muted" />;
+  // The library reverses its row in a right-to-left layout, which undoes React Native's mirroring.
+  const [leftIcon, rightIcon] = I18nManager.isRTL ? [endIcon, startIcon] : [startIcon, endIcon];
   return (
     <Field label={pillIcon ? undefined : label} {...fieldProps}>
       <Dropdown
@@ -45,8 +71,8 @@ export function Select<Value extends string>({
         onChange={(option: Option<Value>) => onChange(option.value)}
         placeholder={placeholder ?? t('common.choose')}
         search={isSearchable}
-        searchPlaceholder={t('common.search')}
-        searchPlaceholderTextColor={colors.muted}
+        searchQuery={(searchText, optionLabel) => containsIgnoringMarks(optionLabel, searchText)}
+        renderInputSearch={(onSearch) => <OptionSearch onSearch={onSearch} />}
         mode={isSearchable ? 'modal' : 'default'}
         backgroundColor={isSearchable ? 'rgba(0, 0, 0, 0.5)' : undefined}
         autoScroll={false}
@@ -70,15 +96,8 @@ export function Select<Value extends string>({
         selectedTextStyle={textStyle}
         selectedTextProps={{ numberOfLines: 1 }}
         placeholderStyle={{ ...textStyle, color: pillIcon ? colors.foreground : colors.muted }}
-        inputSearchStyle={{ color: colors.foreground, borderColor: colors.outline, borderRadius: 10, fontSize: 15 }}
-        renderLeftIcon={() =>
-          pillIcon ? (
-            <View className="me-1.5">
-              <Icon name={pillIcon} size={16} />
-            </View>
-          ) : null
-        }
-        renderRightIcon={() => <Icon name="chevron-down" size={16} tone="muted" />}
+        renderLeftIcon={() => leftIcon}
+        renderRightIcon={() => rightIcon}
         renderItem={(option: Option<Value>, isSelected) => (
           <View className="min-h-12 justify-center px-4 py-2">
             <Text weight={isSelected ? 'semibold' : 'regular'}>{option.label}</Text>

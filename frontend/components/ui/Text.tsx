@@ -2,7 +2,14 @@ import { Children, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorToken } from '../../theme/colors';
 import { useTheme } from '../../theme/ThemeProvider';
-import { type FontWeight, getFontFamily, getTextAlign, type TextVariant, textVariants } from '../../theme/typography';
+import {
+  type FontWeight,
+  getFontFamily,
+  getTextAlign,
+  MAX_FONT_SCALE,
+  type TextVariant,
+  textVariants,
+} from '../../theme/typography';
 import { addDirectionMarks, isRtlLabel, isRtlText } from '../../utils/direction';
 import { hasArabic } from '../../utils/text';
 
@@ -13,8 +20,6 @@ export type TextProps = NativeTextProps & {
   /** `content` is for what a user wrote: it reads and aligns in its own direction, whatever the app's language. */
   align?: 'start' | 'center' | 'end' | 'content';
 };
-
-const MAX_FONT_SCALE = 2;
 
 export function Text({
   variant = 'body',

@@ -1,6 +1,8 @@
+import { hideAsync } from 'expo-splash-screen';
 import { Component, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { i18n } from '../../locales/i18n';
+import { resetQueryCache } from '../../services/queryPersistence';
 import { EmptyState } from '../ui/EmptyState';
 
 type ErrorBoundaryState = { hasCrashed: boolean };
@@ -13,6 +15,17 @@ export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundarySta
     return { hasCrashed: true };
   }
 
+  /** A crash in the first render comes before the navigator hides the splash screen. */
+  componentDidCatch(): void {
+    void hideAsync();
+  }
+
+  /** Cached data that caused the crash would cause it again, after a restart too. */
+  private retryWithEmptyCache(): void {
+    resetQueryCache();
+    this.setState({ hasCrashed: false });
+  }
+
   render(): ReactNode {
     if (!this.state.hasCrashed) return this.props.children;
     return (
@@ -21,7 +34,7 @@ export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundarySta
           icon="bandage"
           title={i18n.t('common.crashTitle')}
           message={i18n.t('common.crashMessage')}
-          action={{ label: i18n.t('common.retry'), onPress: () => this.setState({ hasCrashed: false }) }}
+          action={{ label: i18n.t('common.retry'), onPress: () => this.retryWithEmptyCache() }}
         />
       </View>
     );

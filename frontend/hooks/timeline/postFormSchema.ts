@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { i18n } from '../../locales/i18n';
 import { createTextSchema } from '../../locales/validation';
 import { limits } from '../../services/api/limits.gen';
+import { postTypeValues } from '../../services/api/schema.gen';
 import type { Schemas } from '../../services/api/types';
 import { parseLink } from '../../utils/timeline/link';
 
@@ -48,7 +49,7 @@ function buildRequest({ pollOptions, pollDurationHours, link, ...fields }: PostF
 
 export const postFormSchema: z.ZodType<Schemas['PostRequest'], PostFormValues> = z
   .object({
-    type: z.enum(['update', 'resource', 'poll']),
+    type: z.enum(postTypeValues),
     text: createTextSchema(postLimits.text),
     link: createTextSchema(postLimits.link).refine((link) => link === '' || parseLink(link) !== undefined, {
       error: () => i18n.t('timeline.errors.invalid_link'),

@@ -1,7 +1,8 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { api } from '../../services/api/client';
 import type { Schemas } from '../../services/api/types';
-import { findListedPost, postKeys } from '../../services/timeline/postCache';
+import { startFromCachedLists } from '../../services/queryLookup';
+import { postKeys } from '../../services/timeline/postCache';
 import { fetchPost } from '../../services/timeline/posts';
 import { type PagedQuery, usePagedQuery } from '../usePagedQuery';
 
@@ -26,8 +27,7 @@ export function usePost(id: string): UseQueryResult<Schemas['Post']> {
   return useQuery({
     queryKey: postKeys.detail(id),
     queryFn: () => fetchPost(id),
-    initialData: () => findListedPost(id),
-    initialDataUpdatedAt: 0,
+    ...startFromCachedLists<Schemas['Post']>(postKeys.lists, id),
     staleTime: 0,
   });
 }

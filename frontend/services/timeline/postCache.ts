@@ -20,11 +20,6 @@ function findInPages(data: PostPages | undefined, id: string): Post | undefined 
   return data?.pages.flatMap((page) => page.items).find((post) => post.id === id);
 }
 
-export function findListedPost(id: string): Post | undefined {
-  const lists = queryClient.getQueriesData<PostPages>({ queryKey: postKeys.lists });
-  return lists.map(([, data]) => findInPages(data, id)).find(Boolean);
-}
-
 /** Changes cached data without making it look fresh. An update that returns undefined changes nothing. */
 function editCachedData<Data>(queryKey: QueryKey, update: (data: Data) => Data | undefined): void {
   for (const { queryKey: exactKey, state } of queryClient.getQueryCache().findAll({ queryKey })) {

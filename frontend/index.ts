@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { App } from './app/App';
 import { getApiUrl, googleIosClientId, googleWebClientId } from './config/environment';
 import { installDevice } from './services/device';
+import { removePhoneCachedFiles } from './services/phone/cachedFiles';
 import { createGoogleIdTokenRequest } from './services/phone/google';
 import { applyPhoneLayoutDirection } from './services/phone/layoutDirection';
 import { phoneNotifier } from './services/phone/notifier';
@@ -15,6 +16,7 @@ installDevice({
     ? createGoogleIdTokenRequest(googleWebClientId, googleIosClientId)
     : undefined,
   applyLayoutDirection: applyPhoneLayoutDirection,
+  removeCachedFiles: removePhoneCachedFiles,
   sharer: phoneSharer,
   notifier: phoneNotifier,
 });

@@ -30,9 +30,10 @@ export function App(navigationProps: AppNavigationProps): ReactElement | null {
     // Unreadable storage starts the app as a guest, instead of holding the splash screen.
     void loadStoredState().finally(() => setIsStateLoaded(true));
   }, []);
-  useEffect(() => (isStateLoaded ? startServices() : undefined), [isStateLoaded]);
+  const isReady = isStateLoaded && (areFontsLoaded || fontError !== null);
+  useEffect(() => (isReady ? startServices() : undefined), [isReady]);
 
-  if (!isStateLoaded || !(areFontsLoaded || fontError)) return null;
+  if (!isReady) return null;
   const isDark = appearance === 'system' ? systemScheme !== 'light' : appearance === 'dark';
   return (
     <GestureHandlerRootView>

@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { App } from '../app/App';
 import { installDevice } from '../services/device';
+import { removePhoneCachedFiles } from '../services/phone/cachedFiles';
 import { applyPhoneLayoutDirection } from '../services/phone/layoutDirection';
 import { phoneNotifier } from '../services/phone/notifier';
 import { phoneSharer } from '../services/phone/sharer';
@@ -24,6 +25,7 @@ if (Platform.OS === 'web') {
     tokenStorage: browserTokenStorage,
     requestGoogleIdToken: chooseTestLogin,
     applyLayoutDirection: () => Promise.resolve(),
+    removeCachedFiles: () => undefined,
     sharer: browserSharer,
     notifier: fakeNotifier,
   });
@@ -35,6 +37,7 @@ if (Platform.OS === 'web') {
     tokenStorage: secureTokenStorage,
     requestGoogleIdToken: chooseTestLogin,
     applyLayoutDirection: applyPhoneLayoutDirection,
+    removeCachedFiles: removePhoneCachedFiles,
     sharer: phoneSharer,
     notifier: phoneNotifier,
   });

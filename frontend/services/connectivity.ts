@@ -4,6 +4,12 @@ import { AppState } from 'react-native';
 import { isOffline$ } from '../stores/network';
 import { getDevice } from './device';
 
+/** Probes the API now, instead of at the next periodic check, which can be a minute away. */
+export function recheckConnectivity(): void {
+  // While offline NetInfo probes every few seconds, and a refresh would report the state as unknown.
+  if (!isOffline$.peek()) void NetInfo.refresh();
+}
+
 /** Tracks whether the API is reachable and the app is in the foreground, until the returned function is called. */
 export function watchConnectivity(): () => void {
   // NetInfo probes a Google address by default.

@@ -18,6 +18,8 @@ export type DeviceServices = {
   /** Resolves to a Google ID token, or to null when the user cancels. Absent when the build has no Google client. */
   requestGoogleIdToken?: () => Promise<string | null>;
   applyLayoutDirection(isRtl: boolean): Promise<void>;
+  /** Removes the data exports and the copies of picked photos. */
+  removeCachedFiles(): void;
   sharer: Sharer;
   notifier: Notifier;
 };

@@ -1,7 +1,7 @@
 import { loadDrafts } from '../stores/drafts';
 import { getAccountId, loadSession, session$ } from '../stores/session';
 import { loadSettings } from '../stores/settings';
-import { promptAfterExpiry } from './account/access';
+import { promptForSignIn, watchAccountScreens } from './account/access';
 import { watchConnectivity } from './connectivity';
 import { persistQueryCache, resetQueryCache, restoreQueryCache } from './queryPersistence';
 import { maintainSocket } from './socket';
@@ -18,7 +18,8 @@ export function startServices(): () => void {
     watchConnectivity(),
     maintainSocket(),
     scopeCacheToAccount(),
-    session$.expiredAccountId.onChange(({ value }) => value && promptAfterExpiry()),
+    watchAccountScreens(),
+    session$.expiredAccountId.onChange(({ value }) => value && promptForSignIn()),
   ];
   return () => stopFunctions.forEach((stop) => stop());
 }
@@ -30,8 +31,9 @@ function scopeCacheToAccount(): () => void {
     if (accountId === getAccountId()) return;
     accountId = getAccountId();
     stopPersisting();
-    stopPersisting = persistQueryCache();
+    // The reset comes first, so that the previous account's data is never saved as the new account's.
     resetQueryCache();
+    stopPersisting = persistQueryCache();
   });
   return () => {
     stopWatchingUser();

@@ -1,4 +1,5 @@
 import { buildAccountKey, listStoredKeys, readStored, removeStored, writeStored } from '../services/storage';
+import { getAccountId, GUEST_ACCOUNT_ID, session$ } from './session';
 
 /** Unsent form values, with the idempotency key that every attempt to send these exact values uses. */
 export type Draft<Values> = { values: Values; idempotencyKey: string };
@@ -23,9 +24,11 @@ export function getDraft<Values>(accountId: string, name: string): Draft<Values>
   return drafts.get(buildDraftKey(accountId, name)) as Draft<Values> | undefined;
 }
 
-export function saveDraft<Values>(accountId: string, name: string, draft: Draft<Values>): Promise<void> {
+/** Does nothing for an account that has signed out, whose forms can outlive it by a request or an animation. */
+export async function saveDraft<Values>(accountId: string, name: string, draft: Draft<Values>): Promise<void> {
+  if (![getAccountId(), session$.expiredAccountId.peek(), GUEST_ACCOUNT_ID].includes(accountId)) return;
   drafts.set(buildDraftKey(accountId, name), draft);
-  return writeStored(buildDraftKey(accountId, name), draft);
+  await writeStored(buildDraftKey(accountId, name), draft);
 }
 
 export function removeDraft(accountId: string, name: string): Promise<void> {

@@ -58,6 +58,7 @@ export async function renderApp(routeName: string, { params, user, language = 'e
       remove: async () => void (token = null),
     },
     applyLayoutDirection: jest.fn(),
+    removeCachedFiles: jest.fn(),
     sharer: {
       shareText: jest.fn().mockResolvedValue(undefined),
       shareJsonFile: jest.fn().mockResolvedValue(undefined),

@@ -21,7 +21,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     <View
       role="tablist"
       className="flex-row border-t border-outline bg-background"
-      style={{ paddingBottom: insets.bottom }}
+      style={{ paddingBottom: insets.bottom, paddingHorizontal: Math.max(insets.left, insets.right) }}
     >
       {state.routes.map((route, index) => {
         const { icon, labelKey } = TABS[route.name as keyof typeof TABS];
@@ -37,7 +37,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               void selectionAsync();
               // A list that calls useScrollToTop listens for this event.
               navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-              navigation.navigate(route.name);
+              navigation.navigate(route.name, route.params);
             }}
             className="flex-1 items-center gap-0.5 pb-1.5 pt-2.5"
           >

@@ -8,6 +8,7 @@ import { type PropsWithChildren, type ReactElement, useEffect, useRef } from 're
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { session$ } from '../../stores/session';
 import { useTheme } from '../../theme/ThemeProvider';
 import { IconButton } from './IconButton';
 import { SectionHeader } from './SectionHeader';
@@ -34,6 +35,9 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
       isMounted.current = false;
     };
   }, []);
+
+  // A sheet is drawn above every screen, so it would cover the sign-in screen that a 401 opens.
+  useEffect(() => session$.expiredAccountId.onChange(({ value }) => value && modal.current?.dismiss()), []);
 
   useEffect(() => {
     if (Platform.OS !== 'android') return undefined;

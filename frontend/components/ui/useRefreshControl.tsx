@@ -1,15 +1,16 @@
 import { type ReactElement, useState } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
-import { isOffline$ } from '../../stores/network';
+import { useIsOffline } from '../../stores/network';
 import { useTheme } from '../../theme/ThemeProvider';
 
 /** Returns a pull-to-refresh control that spins for the user's pull only, not for background refetches. */
 export function useRefreshControl(refresh: () => Promise<unknown>): ReactElement<RefreshControlProps> {
   const { colors } = useTheme();
+  const isOffline = useIsOffline();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function handleRefresh(): Promise<void> {
-    if (isOffline$.peek()) return;
+    if (isOffline) return;
     setIsRefreshing(true);
     await refresh();
     setIsRefreshing(false);
@@ -17,7 +18,8 @@ export function useRefreshControl(refresh: () => Promise<unknown>): ReactElement
 
   return (
     <RefreshControl
-      refreshing={isRefreshing}
+      // A refetch that loses the connection stays pending until it returns.
+      refreshing={isRefreshing && !isOffline}
       onRefresh={handleRefresh}
       tintColor={colors.link}
       colors={[colors.link]}

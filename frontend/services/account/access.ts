@@ -6,7 +6,8 @@ import { session$, startSession } from '../../stores/session';
 import type { Schemas } from '../api/types';
 import { navigationRef, resetToHome } from '../navigation';
 
-const ACCOUNT_ROUTES = ['SignIn', 'VerifyCode', 'Onboarding'];
+const SIGN_IN_ROUTES = ['SignIn', 'VerifyCode'];
+const ACCOUNT_ROUTES = [...SIGN_IN_ROUTES, 'Onboarding'];
 
 /** What to do after sign-in and onboarding; with nothing to resume, the user lands on Home. */
 let resumeAction: (() => void) | undefined;
@@ -44,8 +45,9 @@ export function runAsStudent(action: () => void): void {
 }
 
 /** Asks for sign-in after a 401. The same account returns to the screen that it was on. */
-export function promptAfterExpiry(): void {
-  if (navigationRef.isReady()) openSignIn(() => undefined);
+export function promptForSignIn(): void {
+  if (!navigationRef.isReady() || session$.user.peek()) return;
+  if (!SIGN_IN_ROUTES.includes(navigationRef.getCurrentRoute()?.name ?? '')) openSignIn(() => undefined);
 }
 
 export async function completeSignIn({ token, user, isDeletionCancelled }: Schemas['SignIn']): Promise<void> {
@@ -67,6 +69,18 @@ export function leaveAccountScreens(): void {
   if (!action) return resetToHome();
   closeAccountScreens();
   action();
+}
+
+/** Drops the action to resume when the user closes the account screens, until the returned function is called. */
+export function watchAccountScreens(): () => void {
+  const stopListening = navigationRef.addListener('state', () => {
+    const routes = navigationRef.getRootState()?.routes ?? [];
+    if (!routes.some((route) => ACCOUNT_ROUTES.includes(route.name))) resumeAction = undefined;
+  });
+  return () => {
+    stopListening();
+    resumeAction = undefined;
+  };
 }
 
 function closeAccountScreens(): void {

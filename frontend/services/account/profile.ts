@@ -4,6 +4,7 @@ import { loadDrafts } from '../../stores/drafts';
 import { endSession, getAccountId, updateUser } from '../../stores/session';
 import { api } from '../api/client';
 import type { Schemas } from '../api/types';
+import { getDevice } from '../device';
 import { resetToHome } from '../navigation';
 import { removeAccountData } from '../storage';
 
@@ -31,5 +32,6 @@ export async function signOut(): Promise<void> {
   resetToHome();
   await endSession('signedOut');
   await removeAccountData(accountId);
+  getDevice().removeCachedFiles();
   await Promise.all([loadDrafts(), Image.clearDiskCache(), revocation]);
 }

@@ -1,6 +1,7 @@
 import { type AxiosProgressEvent, create, isAxiosError } from 'axios';
 import { isOffline$ } from '../../stores/network';
 import { endSession, replaceToken, session$, updateUser } from '../../stores/session';
+import { recheckConnectivity } from '../connectivity';
 import { getDevice } from '../device';
 import { ApiError } from './errors';
 import type { paths } from './schema.gen';
@@ -58,7 +59,10 @@ async function sendRequest(method: Method, pathTemplate: string, options: Untype
     return response.data;
   } catch (error) {
     if (!isAxiosError<{ code?: string } | null>(error)) throw error;
-    if (!error.response) throw new ApiError(0, 'network');
+    if (!error.response) {
+      if (!options.signal?.aborted) recheckConnectivity();
+      throw new ApiError(0, 'network');
+    }
     const apiError = new ApiError(error.response.status, error.response.data?.code ?? 'unknown', error.response.data);
     if (isSameSession()) await applyAccountError(apiError);
     throw apiError;

@@ -1,5 +1,6 @@
 import { getLanguage, translations } from '../../locales/i18n';
 import { showToast } from '../../stores/overlays';
+import { promptForSignIn } from '../account/access';
 
 export class ApiError extends Error {
   constructor(
@@ -30,7 +31,8 @@ export function getErrorMessage(error: unknown): string {
   return sections.find((section) => code in section)?.[code] ?? translation.common.errors.unknown;
 }
 
-/** Shows the error as a toast. A 401 is left out, because the sign-in screen that opens explains it. */
+/** Shows the error as a toast. A 401 opens sign-in instead. */
 export function showError(error: unknown): void {
-  if (!hasErrorCode(error, 'unauthenticated')) showToast({ message: getErrorMessage(error), tone: 'error' });
+  if (hasErrorCode(error, 'unauthenticated')) promptForSignIn();
+  else showToast({ message: getErrorMessage(error), tone: 'error' });
 }

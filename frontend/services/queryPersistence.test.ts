@@ -1,5 +1,8 @@
+import { waitFor } from '@testing-library/react-native';
 import { dehydrate, QueryClient } from '@tanstack/react-query';
-import { serializeCache } from './queryPersistence';
+import { queryClient } from './queryClient';
+import { persistQueryCache, restoreQueryCache, serializeCache } from './queryPersistence';
+import { listStoredKeys } from './storage';
 
 const LARGE_TEXT = 'x'.repeat(400_000);
 
@@ -33,4 +36,19 @@ test('only the first two pages of a list are stored', () => {
   client.setQueryData(['list'], { pages: ['a', 'b', 'c'], pageParams: [null, 'second', 'third'] });
 
   expect(listStoredQueries(client)[0]?.state.data).toEqual({ pages: ['a', 'b'], pageParams: [null, 'second'] });
+});
+
+afterEach(() => queryClient.clear());
+
+test('a restored query is stale, however recently it was saved', async () => {
+  queryClient.setQueryData(['posts'], ['post-1']);
+  const stopPersisting = persistQueryCache();
+  queryClient.setQueryData(['posts'], ['post-1', 'post-2']);
+  await waitFor(async () => expect(await listStoredKeys()).toContain('query-cache:v1'));
+  stopPersisting();
+  queryClient.clear();
+
+  await restoreQueryCache();
+
+  expect(queryClient.getQueryState(['posts'])?.isInvalidated).toBe(true);
 });

@@ -58,8 +58,10 @@ function getCacheOwner(): string {
   return `${getAccountId()}:${Constants.expoConfig?.version}`;
 }
 
-export function restoreQueryCache(): Promise<void> {
-  return persistQueryClientRestore({ queryClient, persister, buster: getCacheOwner(), maxAge: CACHE_LIFETIME_MS });
+export async function restoreQueryCache(): Promise<void> {
+  await persistQueryClientRestore({ queryClient, persister, buster: getCacheOwner(), maxAge: CACHE_LIFETIME_MS });
+  // Saving is throttled, so even a recent copy can lack the last write.
+  await queryClient.invalidateQueries({ refetchType: 'none' });
 }
 
 /** Saves the cache for the current account as it changes, until the returned function is called. */

@@ -11,7 +11,6 @@ import { notificationsRoutes } from '../screens/notifications/routes';
 import { profileRoutes } from '../screens/profile/routes';
 import { ratingsRoutes } from '../screens/ratings/routes';
 import { reviewsRoutes } from '../screens/reviews/routes';
-import { searchRoutes } from '../screens/search/routes';
 import { timelineRoutes } from '../screens/timeline/routes';
 import { Tabs } from './Tabs';
 
@@ -31,7 +30,6 @@ const RootStack = createNativeStackNavigator({
     ...profileRoutes,
     ...ratingsRoutes,
     ...reviewsRoutes,
-    ...searchRoutes,
     ...timelineRoutes,
   },
 });

@@ -73,8 +73,9 @@ export function usePhotoUploads({ urls, maxCount, onChange }: PhotoUploadsOption
     if (!activeId || !activeUri) return;
     const controller = new AbortController();
     const { signal } = controller;
+    const onProgress = (progress: number): void => updatePhoto(activeId, { progress });
     compressPhoto(activeUri)
-      .then((uri) => uploadPhoto(uri, { signal, onProgress: (progress) => updatePhoto(activeId, { progress }) }))
+      .then((uri) => uploadPhoto(uri, { idempotencyKey: activeId, signal, onProgress }))
       .then((url) => signal.aborted || finishUpload(activeId, url))
       .catch((error: unknown) => signal.aborted || updatePhoto(activeId, { errorMessage: describeFailure(error) }));
     return () => controller.abort();

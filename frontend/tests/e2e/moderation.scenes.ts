@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import type { Schemas } from '../../services/api/types';
 import { callApi, createStudent, signInAs } from './support/accounts';
-import { pressButton } from './support/fixtures';
+import { findText, pressButton } from './support/fixtures';
 import { createPost, scrollToCard } from './support/moderation';
 import { defineScenes, type Scene } from './support/scenes';
 
@@ -87,7 +87,7 @@ defineScenes('moderation', [
     name: 'reports-empty',
     prepare: async (page, t) => {
       await replaceQueue(page, []);
-      await page.getByText(t('moderation.queue.emptyTitle')).waitFor();
+      await findText(page, t('moderation.queue.emptyTitle')).waitFor();
     },
   },
   {

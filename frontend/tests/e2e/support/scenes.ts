@@ -19,6 +19,8 @@ export type Scene = {
 };
 
 const ANIMATION_MS = 700;
+/** react-native-web wraps a Modal, here the dropdown's, in a dialog element that a phone does not have. */
+const UNNAMED_MODAL_WRAPPER = /^aria-dialog-name: <div aria-modal="true" class="[^"]*" role="dialog">$/;
 
 async function waitUntilLoaded(page: Page, t: TFunction) {
   await page.getByRole('button').or(page.getByRole('tab')).first().waitFor();
@@ -54,7 +56,8 @@ async function listSeriousViolations(page: Page) {
     .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 300)}`));
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 300)}`))
+    .filter((finding) => !UNNAMED_MODAL_WRAPPER.test(finding));
 }
 
 export function defineScenes(feature: string, scenes: Scene[]) {

@@ -9,10 +9,12 @@ type UniversityPickerProps = {
   value: ChosenUniversity | null;
   onChange: (university: ChosenUniversity) => void;
   error?: string;
+  /** False hides "Can't find it?". */
+  canSuggest?: boolean;
 };
 
 /** A form field that opens a search over the universities. */
-export function UniversityPicker({ label, value, onChange, error }: UniversityPickerProps): ReactElement {
+export function UniversityPicker({ label, value, onChange, error, canSuggest }: UniversityPickerProps): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -25,7 +27,14 @@ export function UniversityPicker({ label, value, onChange, error }: UniversityPi
         error={error}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && <UniversitySheet selectedId={value?.id} onChoose={onChange} onClose={() => setIsOpen(false)} />}
+      {isOpen && (
+        <UniversitySheet
+          selectedId={value?.id}
+          canSuggest={canSuggest}
+          onChoose={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
     </>
   );
 }

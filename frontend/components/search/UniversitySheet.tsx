@@ -18,6 +18,7 @@ export type ChosenUniversity = { id: string; name: string; nameAr?: string };
 
 type UniversitySheetProps = {
   selectedId?: string;
+  canSuggest?: boolean;
   onChoose: (university: ChosenUniversity) => void;
   onClose: () => void;
 };
@@ -33,7 +34,7 @@ export function UniversitySheet(props: UniversitySheetProps): ReactElement {
 }
 
 // The typed text lives inside the sheet, because the sheet's portal passes props one render late.
-function UniversitySearch({ selectedId, onChoose, onClose }: UniversitySheetProps): ReactElement {
+function UniversitySearch({ selectedId, canSuggest = true, onChoose, onClose }: UniversitySheetProps): ReactElement {
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const [text, setText] = useState('');
@@ -84,7 +85,7 @@ function UniversitySearch({ selectedId, onChoose, onClose }: UniversitySheetProp
           onPress={query.fetchNextPage}
         />
       )}
-      {query.data && <SuggestCard subtitle={t('search.picker.suggest')} onPress={suggestUniversity} />}
+      {canSuggest && query.data && <SuggestCard subtitle={t('search.picker.suggest')} onPress={suggestUniversity} />}
     </View>
   );
 }

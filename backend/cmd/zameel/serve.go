@@ -6,6 +6,7 @@ import (
 	"log/slog"
 	"net/http"
 	"os"
+	"runtime/debug"
 	"time"
 
 	"github.com/caarlos0/env/v11"
@@ -19,7 +20,11 @@ import (
 	"zameel/internal/platform"
 )
 
-const googleKeysTimeout = 10 * time.Second
+const (
+	googleKeysTimeout = 10 * time.Second
+	// defaultGCPercent applies unless GOGC is set. The live heap is small, so Go's 100 collects too often.
+	defaultGCPercent = 300
+)
 
 func newServeCommand() *cli.Command {
 	return &cli.Command{
@@ -31,6 +36,9 @@ func newServeCommand() *cli.Command {
 				return err
 			}
 			defer replica.Close()
+			if os.Getenv("GOGC") == "" {
+				debug.SetGCPercent(defaultGCPercent)
+			}
 			return replica.Serve(ctx)
 		},
 	}

@@ -23,11 +23,14 @@ func (service *Service) Search(ctx context.Context, viewer *model.User, filters 
 	query := account.ExcludeBlockedUsers(service.DB.Table("listings"), viewer, "seller_id").
 		Where("NOT is_hidden").
 		Where("sold_at IS NULL OR sold_at > ?", service.Now().Add(-soldRetention))
+	textCondition := "search_terms @@ ?::tsquery"
 	if filters.UniversityID != nil {
 		query = query.Where("university_id = ?", *filters.UniversityID)
+		// IS TRUE rules out the text index, which lists the matches of all universities before it filters.
+		textCondition = "(" + textCondition + ") IS TRUE"
 	}
 	if filters.Q != nil && validation.Trim(*filters.Q) != "" {
-		query = query.Where("search_terms @@ ?::tsquery", buildSearchQuery(*filters.Q))
+		query = query.Where(textCondition, buildSearchQuery(*filters.Q))
 	}
 	if filters.Condition != nil {
 		query = query.Where("condition IN ?", *filters.Condition)

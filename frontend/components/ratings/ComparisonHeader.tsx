@@ -15,7 +15,7 @@ type ComparisonHeaderProps = { professors: Schemas['Professor'][]; onRemove: (id
 export function ComparisonHeader({ professors, onRemove }: ComparisonHeaderProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="flex-row gap-2 px-2">
+    <View className="flex-row gap-1">
       {professors.map((professor) => {
         const name = formatEntryName(professor);
         return (

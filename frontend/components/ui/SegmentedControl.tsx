@@ -20,7 +20,7 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row rounded-3xl bg-surface px-1">
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap rounded-3xl bg-surface px-1">
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -33,10 +33,10 @@ export function SegmentedControl<Value>({
               void selectionAsync();
               onChange(option.value);
             }}
-            className="min-w-11 shrink grow py-1"
+            className="min-w-11 max-w-full grow py-1"
           >
             <View
-              className={`min-h-9 grow justify-center rounded-[20px] px-2 ${isSelected ? 'bg-accent' : 'bg-surface'}`}
+              className={`min-h-9 grow justify-center rounded-[20px] px-0.5 ${isSelected ? 'bg-accent' : 'bg-surface'}`}
             >
               <Text variant="caption" weight="semibold" tone={isSelected ? 'onAccent' : 'muted'} align="center">
                 {option.label}

@@ -27,6 +27,8 @@ async function searchMyProfessors(page: Page, t: TFunction, text: string) {
 
 async function searchUniversities(page: Page, t: TFunction, text: string) {
   await pressButton(page, new RegExp(`${t('search.picker.title')}$`));
+  // A click waits for the sheet to stop moving; focusing it earlier would make the browser scroll the page.
+  await page.getByRole('searchbox').click();
   await searchFor(page, text);
 }
 

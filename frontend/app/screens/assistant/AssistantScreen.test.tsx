@@ -71,7 +71,7 @@ test('a sent question shows with a waiting indicator', async () => {
   sendQuestion();
 
   expect(await screen.findByText('Thinking…')).toBeOnTheScreen();
-  expect(screen.getByText(question.text)).toBeOnTheScreen();
+  expect(await screen.findByText(question.text)).toBeOnTheScreen();
 });
 
 test('a reply joins the conversation and empties the input', async () => {

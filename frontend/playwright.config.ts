@@ -12,7 +12,7 @@ export default defineConfig<DeviceOptions>({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  workers: '75%',
   reporter: 'list',
   use: {
     baseURL: appUrl,

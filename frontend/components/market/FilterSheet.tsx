@@ -13,8 +13,8 @@ import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { Field } from '../ui/Field';
 import { Sheet } from '../ui/Sheet';
+import { FormTextField } from '../ui/TextField';
 import { CurrencySelect } from './CurrencySelect';
-import { MaskedField } from './MaskedField';
 
 type Condition = Schemas['ListingCondition'];
 
@@ -76,7 +76,7 @@ export function FilterSheet({ filters, defaultCurrency, onApply, onClose }: Filt
       </Field>
       <View className="flex-row gap-3">
         {(['minPrice', 'maxPrice'] as const).map((name) => (
-          <MaskedField
+          <FormTextField
             key={name}
             control={control}
             name={name}

@@ -11,7 +11,6 @@ import type { InputProps } from '../ui/Input';
 import { Select } from '../ui/Select';
 import { FormTextField } from '../ui/TextField';
 import { CurrencySelect } from './CurrencySelect';
-import { MaskedField } from './MaskedField';
 import { ScanButton } from './ScanButton';
 
 type ListingFieldsProps = { form: UseFormReturn<ListingValues, unknown, Schemas['ListingInput']> };
@@ -41,7 +40,7 @@ export function ListingFields({ form: { control, setFocus, setValue } }: Listing
         {...getNextFieldProps('price')}
       />
       <View className="flex-row gap-3">
-        <MaskedField
+        <FormTextField
           control={control}
           name="price"
           applyMask={maskPrice}
@@ -71,7 +70,7 @@ export function ListingFields({ form: { control, setFocus, setValue } }: Listing
           />
         )}
       />
-      <MaskedField
+      <FormTextField
         control={control}
         name="isbn"
         applyMask={maskIsbn}

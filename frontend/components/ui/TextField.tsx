@@ -41,12 +41,15 @@ export function TextField({
 type FormTextFieldProps<Values extends FieldValues, Output> = TextFieldProps & {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
+  /** Formats each edit before it enters the form, and turns autocorrection off. */
+  applyMask?: (text: string) => string;
 };
 
 /** A TextField bound to one field of a react-hook-form form. */
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
+  applyMask,
   ...props
 }: FormTextFieldProps<Values, Output>): ReactElement {
   const {
@@ -57,7 +60,8 @@ export function FormTextField<Values extends FieldValues, Output>({
     <TextField
       ref={ref}
       value={value}
-      onChangeText={onChange}
+      onChangeText={(text) => onChange(applyMask ? applyMask(text) : text)}
+      autoCorrect={applyMask ? false : undefined}
       onBlur={onBlur}
       error={fieldState.error?.message}
       {...props}

@@ -1,9 +1,10 @@
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { memo, type ReactElement, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import type { Turn } from '../../hooks/assistant/queries';
 import { useTheme } from '../../theme/ThemeProvider';
+import { List } from '../ui/List';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 import { AssistantLabel, TurnRow } from './TurnRow';
 
@@ -70,7 +71,7 @@ export const TurnList = memo(function TurnList({
   }, [lastRowId, lastQuestionIndex]);
 
   return (
-    <FlashList
+    <List
       ref={listRef}
       data={rows}
       renderItem={renderTurn}
@@ -82,9 +83,6 @@ export const TurnList = memo(function TurnList({
         isLoadingOlder ? <ActivityIndicator color={colors.link} aria-label={t('common.loading')} /> : null
       }
       contentContainerStyle={CONTENT_PADDING}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      showsVerticalScrollIndicator={false}
     />
   );
 });

@@ -1,19 +1,18 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import type { PagedQuery } from '../../hooks/usePagedQuery';
 import { useTheme } from '../../theme/ThemeProvider';
 import { Button } from './Button';
+import { List, type ListProps } from './List';
 import { QueryFallback } from './QueryFallback';
 import { RowsSkeleton } from './Skeleton';
 import { useRefreshControl } from './useRefreshControl';
 
 type PagedListProps<Item> = Omit<
-  FlashListProps<Item>,
+  ListProps<Item>,
   'data' | 'ListEmptyComponent' | 'ListFooterComponent' | 'onRefresh'
 > & {
-  ref?: Ref<FlashListRef<Item>>;
   query: PagedQuery<Item>;
   empty: ReactElement;
   skeleton?: ReactElement;
@@ -52,15 +51,12 @@ export function PagedList<Item>({
   }
 
   return (
-    <FlashList
+    <List
       data={query.data}
       refreshControl={refreshControl}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}
-      showsVerticalScrollIndicator={false}
       contentContainerStyle={[CONTENT_PADDING, contentContainerStyle]}
       ListEmptyComponent={query.data ? empty : <QueryFallback query={query} skeleton={skeleton} />}
       ListFooterComponent={renderFooter()}

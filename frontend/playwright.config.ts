@@ -32,6 +32,7 @@ export default defineConfig<DeviceOptions>({
       testMatch: SCENE_FILES,
       use: { appearance: 'light', viewport: { width: 320, height: 640 } },
     },
+    { name: 'en-dark-large-text', testMatch: SCENE_FILES, use: { fontScale: 2 } },
     { name: 'ar-dark-840', testMatch: SCENE_FILES, use: { language: 'ar', viewport: { width: 840, height: 900 } } },
   ],
   webServer: [

@@ -5,6 +5,7 @@ import { type Account, readSignInCode } from './accounts';
 export type DeviceOptions = {
   language: Language;
   appearance: 'dark' | 'light';
+  fontScale: number;
   sceneCheck: 'screenshot' | 'accessibility';
 };
 
@@ -14,6 +15,7 @@ type OpenApp = (path: string, account?: Account) => Promise<Page>;
 export const test = baseTest.extend<DeviceOptions & { openApp: OpenApp }>({
   language: ['en', { option: true }],
   appearance: ['dark', { option: true }],
+  fontScale: [1, { option: true }],
   sceneCheck: ['screenshot', { option: true }],
   openApp: async ({ browser, baseURL, language, appearance }, provide) => {
     const contexts: BrowserContext[] = [];

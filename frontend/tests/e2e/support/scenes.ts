@@ -5,6 +5,7 @@ import { i18n } from '../../../locales/i18n';
 import { type Account, type DemoLogin, signInAs } from './accounts';
 import { apiUrl } from './environment';
 import { expect, test } from './fixtures';
+import { applyFontScale } from './fontScale';
 
 /** One screen in one state. `npm run screenshots` captures it, and `npm test` checks its accessibility. */
 export type Scene = {
@@ -46,7 +47,6 @@ async function enterState(page: Page, scene: Scene, t: TFunction) {
     await page.context().setOffline(true);
     await page.getByText(t('common.offline')).filter({ visible: true }).first().waitFor();
   }
-  await page.waitForTimeout(ANIMATION_MS);
 }
 
 async function listSeriousViolations(page: Page) {
@@ -62,10 +62,12 @@ async function listSeriousViolations(page: Page) {
 
 export function defineScenes(feature: string, scenes: Scene[]) {
   for (const scene of scenes) {
-    test(`${feature}: ${scene.name}`, async ({ openApp, language, sceneCheck }, testInfo) => {
+    test(`${feature}: ${scene.name}`, async ({ openApp, language, fontScale, sceneCheck }, testInfo) => {
       const account = typeof scene.account === 'string' ? await signInAs(scene.account) : await scene.account?.();
       const page = await openApp(typeof scene.path === 'string' ? scene.path : await scene.path(account), account);
       await enterState(page, scene, i18n.getFixedT(language));
+      if (fontScale !== 1) await applyFontScale(page, fontScale);
+      await page.waitForTimeout(ANIMATION_MS);
       if (sceneCheck === 'accessibility') {
         expect(await listSeriousViolations(page)).toEqual([]);
       } else {

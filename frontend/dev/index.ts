@@ -1,13 +1,9 @@
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
-import { Platform } from 'react-native';
+import { Platform, TextInput } from 'react-native';
 import { App } from '../app/App';
 import { installDevice } from '../services/device';
-import { removePhoneCachedFiles } from '../services/phone/cachedFiles';
-import { applyPhoneLayoutDirection } from '../services/phone/layoutDirection';
-import { phoneNotifier } from '../services/phone/notifier';
-import { phoneSharer } from '../services/phone/sharer';
-import { secureTokenStorage } from '../services/phone/tokenStorage';
+import { phoneServices } from '../services/phone/phoneServices';
 import { browserSharer, browserTokenStorage, forwardOnlineEvents } from './fakes/browser';
 import { BrowserApp } from './fakes/BrowserApp';
 import { chooseTestLogin } from './fakes/google';
@@ -26,6 +22,8 @@ if (Platform.OS === 'web') {
     requestGoogleIdToken: chooseTestLogin,
     applyLayoutDirection: () => Promise.resolve(),
     removeCachedFiles: () => undefined,
+    createJpegPart: async (uri) => (await fetch(uri)).blob(),
+    SheetTextInput: TextInput,
     sharer: browserSharer,
     notifier: fakeNotifier,
   });
@@ -33,13 +31,9 @@ if (Platform.OS === 'web') {
   registerRootComponent(BrowserApp);
 } else {
   installDevice({
+    ...phoneServices,
     apiUrl: getDevApiUrl(Constants.expoConfig?.hostUri ?? 'localhost:8081'),
-    tokenStorage: secureTokenStorage,
     requestGoogleIdToken: chooseTestLogin,
-    applyLayoutDirection: applyPhoneLayoutDirection,
-    removeCachedFiles: removePhoneCachedFiles,
-    sharer: phoneSharer,
-    notifier: phoneNotifier,
   });
   registerRootComponent(App);
 }

@@ -1,3 +1,4 @@
+import type { TextInput } from 'react-native';
 import type { Notifier } from './notifications/notifier';
 
 export type TokenStorage = {
@@ -20,6 +21,10 @@ export type DeviceServices = {
   applyLayoutDirection(isRtl: boolean): Promise<void>;
   /** Removes the data exports and the copies of picked photos. */
   removeCachedFiles(): void;
+  /** Returns the multipart value for a JPEG file on the device. */
+  createJpegPart(uri: string): Promise<Blob>;
+  /** The text input that makes its sheet rise above the keyboard. */
+  SheetTextInput: typeof TextInput;
   sharer: Sharer;
   notifier: Notifier;
 };

@@ -1,6 +1,7 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { act, cleanup, render, waitFor } from '@testing-library/react-native';
 import MockAdapter from 'axios-mock-adapter';
+import { TextInput } from 'react-native';
 import { App } from '../app/App';
 import { fakeNotifier } from '../dev/fakes/notifier';
 import type { Language } from '../locales/i18n';
@@ -59,6 +60,8 @@ export async function renderApp(routeName: string, { params, user, language = 'e
     },
     applyLayoutDirection: jest.fn(),
     removeCachedFiles: jest.fn(),
+    createJpegPart: async (uri) => new Blob([uri]),
+    SheetTextInput: TextInput,
     sharer: {
       shareText: jest.fn().mockResolvedValue(undefined),
       shareJsonFile: jest.fn().mockResolvedValue(undefined),

@@ -1,6 +1,7 @@
-import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
+import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
-import { Platform, TextInput, type TextInputProps, View } from 'react-native';
+import { TextInput, type TextInputProps, View } from 'react-native';
+import { getDevice } from '../../services/device';
 import { useTheme } from '../../theme/ThemeProvider';
 import { getFontFamily, MAX_FONT_SCALE } from '../../theme/typography';
 import { isRtlText } from '../../utils/direction';
@@ -28,9 +29,8 @@ export function Input({
 }: InputProps): ReactElement {
   const { colors, isDark, isRtl } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  // A sheet rises above the keyboard only for its own input, which needs a phone's TextInput.State.
-  const isInSheet = useBottomSheetInternal(true) !== null && Platform.OS !== 'web';
-  const NativeInput = isInSheet ? (BottomSheetTextInput as unknown as typeof TextInput) : TextInput;
+  const isInSheet = useBottomSheetInternal(true) !== null;
+  const NativeInput = isInSheet ? getDevice().SheetTextInput : TextInput;
   const text = props.value ?? '';
   const isRtlContent = /\p{L}/u.test(text) ? isRtlText(text) : isRtl;
   const focusClass = isFocused ? 'border-link' : 'border-surface';

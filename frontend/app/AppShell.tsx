@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { ReportSheetHost } from '../components/moderation/ReportSheetHost';
+import { BehindSheets } from '../components/overlays/BehindSheets';
 import { ConfirmationHost } from '../components/overlays/ConfirmationHost';
 import { MenuHost } from '../components/overlays/MenuHost';
 import { ToastHost } from '../components/overlays/ToastHost';
@@ -27,7 +28,7 @@ export function AppShell({ children }: PropsWithChildren): ReactElement {
   return (
     <>
       <BottomSheetModalProvider>
-        {children}
+        <BehindSheets>{children}</BehindSheets>
         <MenuHost />
         <ConfirmationHost />
         <ReportSheetHost />

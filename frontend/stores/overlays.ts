@@ -15,7 +15,7 @@ export type MenuAction = {
   onPress: () => void;
 };
 
-export type Menu = { title: string; actions: MenuAction[] };
+export type Menu = { title: string; subtitle?: string; actions: MenuAction[] };
 
 export type Confirmation = { title: string; message: string; confirmLabel: string; isDestructive?: boolean };
 
@@ -24,6 +24,8 @@ export type PendingConfirmation = Confirmation & { resolve: (isConfirmed: boolea
 export const toast$ = observable<Toast | undefined>();
 export const menu$ = observable<Menu | undefined>();
 export const confirmation$ = observable<PendingConfirmation | undefined>();
+/** The IDs of the open sheets, the topmost last. */
+export const openSheetIds$ = observable<string[]>([]);
 
 export function showToast(toast: Toast): void {
   toast$.set(opaqueObject(toast));
@@ -34,7 +36,8 @@ export function showMenu(menu: Menu): void {
   menu$.set(opaqueObject(menu));
 }
 
-/** Asks a yes-or-no question, and resolves to false when the user dismisses it. */
+/** Asks a yes-or-no question, and resolves to false when the user dismisses it or another replaces it. */
 export function askConfirmation(confirmation: Confirmation): Promise<boolean> {
+  confirmation$.peek()?.resolve(false);
   return new Promise((resolve) => confirmation$.set(opaqueObject({ ...confirmation, resolve })));
 }

@@ -10,7 +10,7 @@ export function MenuHost(): ReactElement | null {
   const menu = useSelector(() => menu$.get());
   if (!menu) return null;
   return (
-    <Sheet key={menu.title} title={menu.title} onClose={() => menu$.set(undefined)}>
+    <Sheet key={menu.title} title={menu.title} subtitle={menu.subtitle} onClose={() => menu$.set(undefined)}>
       <View>
         {menu.actions.map((action) => (
           <SettingsRow

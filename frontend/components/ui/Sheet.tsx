@@ -4,10 +4,12 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type PropsWithChildren, type ReactElement, useEffect, useRef } from 'react';
+import { useSelector } from '@legendapp/state/react';
+import { type PropsWithChildren, type ReactElement, useEffect, useId, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { openSheetIds$ } from '../../stores/overlays';
 import { session$ } from '../../stores/session';
 import { useTheme } from '../../theme/ThemeProvider';
 import { IconButton } from './IconButton';
@@ -19,6 +21,16 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.6} accessible={false} />;
 }
 
+/** Registers a sheet while it is mounted, and reports whether a later one covers it. */
+function useIsCovered(): boolean {
+  const id = useId();
+  useEffect(() => {
+    openSheetIds$.set((ids) => [...ids, id]);
+    return () => void openSheetIds$.set((ids) => ids.filter((openId) => openId !== id));
+  }, [id]);
+  return useSelector(() => openSheetIds$.get().slice(0, -1).includes(id));
+}
+
 /** A bottom sheet that is open while it is mounted: `{isOpen && <Sheet onClose={…} />}`. */
 export function Sheet({ title, subtitle, onClose, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
@@ -26,6 +38,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
   const insets = useSafeAreaInsets();
   const modal = useRef<BottomSheetModal>(null);
   const isMounted = useRef(false);
+  const isCovered = useIsCovered();
 
   useEffect(() => {
     isMounted.current = true;
@@ -70,6 +83,8 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
           role="dialog"
           aria-modal
           aria-label={title}
+          aria-hidden={isCovered}
+          onAccessibilityEscape={() => modal.current?.dismiss()}
           className="w-full max-w-content gap-4 self-center px-5 pt-2.5"
           style={{ paddingBottom: insets.bottom + 20 }}
         >

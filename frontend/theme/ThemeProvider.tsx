@@ -11,16 +11,18 @@ export function useTheme(): Theme {
   return useContext(ThemeContext);
 }
 
-/** Provides the tokens both as values and as the CSS variables behind classes such as `bg-surface`. */
+/** Returns the style that sets the CSS variables behind classes such as `bg-surface`. */
+export function buildColorVariables(colors: Colors): ReturnType<typeof vars> {
+  const variables = Object.entries(colors).map(([token, color]) => [`--${token}`, toRgbChannels(color).join(' ')]);
+  return vars(Object.fromEntries(variables));
+}
+
+/** Provides the tokens both as values and as CSS variables. */
 export function ThemeProvider({ isDark, isRtl, children }: PropsWithChildren<Omit<Theme, 'colors'>>): ReactElement {
   const theme = useMemo(() => ({ colors: isDark ? darkColors : lightColors, isDark, isRtl }), [isDark, isRtl]);
-  const variables = Object.entries(theme.colors).map(([token, color]) => [
-    `--${token}`,
-    toRgbChannels(color).join(' '),
-  ]);
   return (
     <ThemeContext.Provider value={theme}>
-      <View style={vars(Object.fromEntries(variables))} className="flex-1 bg-background">
+      <View style={buildColorVariables(theme.colors)} className="flex-1 bg-background">
         {children}
       </View>
     </ThemeContext.Provider>

@@ -2,9 +2,11 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { I18nManager, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
-import { useTheme } from '../../theme/ThemeProvider';
-import { getFontFamily, getTextAlign } from '../../theme/typography';
-import { containsIgnoringMarks } from '../../utils/text';
+import { showMenu } from '../../stores/overlays';
+import { buildColorVariables, useTheme } from '../../theme/ThemeProvider';
+import { getFontFamily, getTextAlign, MAX_FONT_SCALE } from '../../theme/typography';
+import { addDirectionMarks, isRtlLabel } from '../../utils/direction';
+import { containsIgnoringMarks, hasArabic } from '../../utils/text';
 import { Field, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
 import { SearchField } from './SearchField';
@@ -22,11 +24,15 @@ type SelectProps<Value extends string> = Omit<FieldProps, 'counter'> & {
   pillIcon?: IconName;
 };
 
+const ACTIVATE_ACTION = [{ name: 'activate' }];
+
 function OptionSearch({ onSearch }: { onSearch: (text: string) => void }): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const [text, setText] = useState('');
   return (
-    <View className="border-b border-outline p-2">
+    // The library draws this in a Modal, which is outside the View that sets the variables.
+    <View style={buildColorVariables(colors)} className="border-b border-outline p-2">
       <SearchField
         placeholder={t('common.search')}
         value={text}
@@ -35,6 +41,17 @@ function OptionSearch({ onSearch }: { onSearch: (text: string) => void }): React
           onSearch(newText);
         }}
       />
+    </View>
+  );
+}
+
+function renderOption({ label }: Option<string>, isSelected?: boolean): ReactElement {
+  return (
+    <View className="min-h-12 flex-row items-center gap-2 px-4 py-2">
+      <Text weight={isSelected ? 'semibold' : 'regular'} className="flex-1">
+        {label}
+      </Text>
+      {isSelected && <Icon name="checkmark" size={18} tone="link" />}
     </View>
   );
 }
@@ -51,59 +68,93 @@ export function Select<Value extends string>({
 }: SelectProps<Value>): ReactElement {
   const { t } = useTranslation();
   const { colors, isRtl } = useTheme();
+  const shownText = options.find((option) => option.value === value)?.label ?? placeholder ?? t('common.choose');
   const textStyle = { fontSize: pillIcon ? 13 : 15, color: colors.foreground, textAlign: getTextAlign(isRtl) };
-  const startIcon = pillIcon ? (
-    <View className="me-1.5">
-      <Icon name={pillIcon} size={16} />
+
+  // Only the library's row takes presses, so the two ends hold the field's padding and height.
+  const startSide = (
+    <View className="flex-row ps-3.5">
+      {pillIcon && (
+        <View className="me-1.5">
+          <Icon name={pillIcon} size={16} />
+        </View>
+      )}
     </View>
-  ) : null;
-  const endIcon = <Icon name="chevron-down" size={16} tone="muted" />;
+  );
+  const endSide = (
+    <View className={`justify-center pe-3.5 ps-1 ${pillIcon ? 'min-h-[42px]' : 'min-h-[46px]'}`}>
+      <Icon name="chevron-down" size={16} tone="muted" />
+    </View>
+  );
   // The library reverses its row in a right-to-left layout, which undoes React Native's mirroring.
-  const [leftIcon, rightIcon] = I18nManager.isRTL ? [endIcon, startIcon] : [startIcon, endIcon];
+  const [leftSide, rightSide] = I18nManager.isRTL ? [endSide, startSide] : [startSide, endSide];
+
+  /** The library's list is one element to a screen reader, which therefore gets the options in a sheet. */
+  function showOptionsMenu(): void {
+    const actions = options.map((option) => ({
+      label: option.label,
+      isSelected: option.value === value,
+      onPress: () => onChange(option.value),
+    }));
+    showMenu({ title: label, actions });
+  }
+
   return (
     <Field label={pillIcon ? undefined : label} {...fieldProps}>
-      <Dropdown
-        accessibilityLabel={label}
-        data={options}
-        labelField="label"
-        valueField="value"
-        value={value ?? null}
-        onChange={(option: Option<Value>) => onChange(option.value)}
-        placeholder={placeholder ?? t('common.choose')}
-        search={isSearchable}
-        searchQuery={(searchText, optionLabel) => containsIgnoringMarks(optionLabel, searchText)}
-        renderInputSearch={(onSearch) => <OptionSearch onSearch={onSearch} />}
-        mode={isSearchable ? 'modal' : 'default'}
-        backgroundColor={isSearchable ? 'rgba(0, 0, 0, 0.5)' : undefined}
-        autoScroll={false}
-        fontFamily={getFontFamily(pillIcon ? 'medium' : 'regular', isRtl)}
-        activeColor={colors.outline}
-        style={{
-          minHeight: pillIcon ? 44 : 48,
-          paddingHorizontal: 14,
-          borderRadius: pillIcon ? 22 : 14,
-          borderWidth: 1,
-          borderColor: fieldProps.error ? colors.danger : colors.surface,
-          backgroundColor: colors.surface,
-        }}
-        containerStyle={{
-          ...(isSearchable && { width: 300, height: 420 }),
-          borderRadius: 14,
-          borderColor: colors.outline,
-          backgroundColor: colors.surface,
-          overflow: 'hidden',
-        }}
-        selectedTextStyle={textStyle}
-        selectedTextProps={{ numberOfLines: 1 }}
-        placeholderStyle={{ ...textStyle, color: pillIcon ? colors.foreground : colors.muted }}
-        renderLeftIcon={() => leftIcon}
-        renderRightIcon={() => rightIcon}
-        renderItem={(option: Option<Value>, isSelected) => (
-          <View className="min-h-12 justify-center px-4 py-2">
-            <Text weight={isSelected ? 'semibold' : 'regular'}>{option.label}</Text>
-          </View>
-        )}
-      />
+      <View
+        accessible
+        role="combobox"
+        aria-label={label}
+        aria-expanded={false}
+        accessibilityValue={{ text: shownText }}
+        accessibilityActions={ACTIVATE_ACTION}
+        onAccessibilityAction={showOptionsMenu}
+      >
+        <Dropdown
+          data={options.map((option) => ({
+            ...option,
+            text: addDirectionMarks(option.label, isRtlLabel(option.label, isRtl)),
+          }))}
+          labelField="text"
+          searchField="label"
+          itemAccessibilityLabelField="label"
+          valueField="value"
+          value={value ?? null}
+          onChange={(option: Option<Value>) => onChange(option.value)}
+          placeholder={shownText}
+          search={isSearchable}
+          searchQuery={(searchText, optionLabel) => containsIgnoringMarks(optionLabel, searchText)}
+          // Without this listener the library forgets the search text when `data` changes.
+          onChangeText={() => undefined}
+          renderInputSearch={(onSearch) => <OptionSearch onSearch={onSearch} />}
+          mode={isSearchable ? 'modal' : 'default'}
+          backgroundColor={isSearchable ? 'rgba(0, 0, 0, 0.5)' : undefined}
+          autoScroll={false}
+          inverted={false}
+          flatListProps={{ accessibilityLabel: undefined }}
+          fontFamily={getFontFamily(pillIcon ? 'medium' : 'regular', isRtl || hasArabic(shownText))}
+          activeColor={colors.outline}
+          style={{
+            borderRadius: pillIcon ? 22 : 14,
+            borderWidth: 1,
+            borderColor: fieldProps.error ? colors.danger : colors.surface,
+            backgroundColor: colors.surface,
+          }}
+          containerStyle={{
+            ...(isSearchable && { width: 300, height: 420 }),
+            borderRadius: 14,
+            borderColor: colors.outline,
+            backgroundColor: colors.surface,
+            overflow: 'hidden',
+          }}
+          selectedTextStyle={textStyle}
+          selectedTextProps={{ numberOfLines: pillIcon ? 1 : 3, maxFontSizeMultiplier: MAX_FONT_SCALE }}
+          placeholderStyle={{ ...textStyle, color: pillIcon ? colors.foreground : colors.muted }}
+          renderLeftIcon={() => leftSide}
+          renderRightIcon={() => rightSide}
+          renderItem={renderOption}
+        />
+      </View>
     </Field>
   );
 }

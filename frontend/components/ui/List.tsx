@@ -1,16 +1,25 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type Ref, useLayoutEffect, useRef } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { createContext, type ReactElement, type Ref, useContext, useLayoutEffect, useRef } from 'react';
+import { StyleSheet, type View, type ViewProps } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useInsertedKeys } from '../../hooks/useInsertedKeys';
+import { insertionAnimation } from '../../theme/motion';
 
 export type ListProps<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
 
-type CellProps = ViewProps & { ref?: Ref<View> };
+type CellProps = ViewProps & { ref?: Ref<View>; index: number };
+
+const NO_INDEXES: number[] = [];
+const InsertedIndexesContext = createContext(NO_INDEXES);
 
 /**
  * Layout events are asynchronous, so one can arrive after its row was removed or moved. FlashList throws
  * for an index past the end of its data, so the event goes only to the current handler of a mounted row.
  */
-function Cell({ ref, onLayout, style, children }: CellProps): ReactElement {
+function Cell({ ref, index, onLayout, style, children }: CellProps): ReactElement {
+  const isInserted = useContext(InsertedIndexesContext).includes(index);
+  // FlashList's `left` is the distance from the start, in a right-to-left layout too.
+  const { left, ...frame } = StyleSheet.flatten(style);
   const currentHandler = useRef(onLayout);
   useLayoutEffect(() => {
     currentHandler.current = onLayout;
@@ -20,21 +29,29 @@ function Cell({ ref, onLayout, style, children }: CellProps): ReactElement {
   }, [onLayout]);
 
   return (
-    <View ref={ref} style={style} onLayout={(event) => currentHandler.current?.(event)}>
+    <Animated.View
+      ref={ref}
+      style={[frame, { start: left }, isInserted && insertionAnimation]}
+      onLayout={(event) => currentHandler.current?.(event)}
+    >
       {children}
-    </View>
+    </Animated.View>
   );
 }
 
-/** A virtualized list. Use it in place of FlashList. */
+/** A virtualized list whose inserted rows fade in. */
 export function List<Item>(props: ListProps<Item>): ReactElement {
+  const keys = props.data?.map((item, index) => props.keyExtractor?.(item, index) ?? String(index)) ?? [];
+  const insertedIndexes = useInsertedKeys(keys).map((key) => keys.indexOf(key));
   return (
-    <FlashList
-      CellRendererComponent={Cell}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      showsVerticalScrollIndicator={false}
-      {...props}
-    />
+    <InsertedIndexesContext value={insertedIndexes.length > 0 ? insertedIndexes : NO_INDEXES}>
+      <FlashList
+        CellRendererComponent={Cell}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        showsVerticalScrollIndicator={false}
+        {...props}
+      />
+    </InsertedIndexesContext>
   );
 }

@@ -4,17 +4,45 @@ import globals from 'globals';
 
 const TESTS = ['**/*.test.*', 'frontend/tests/**'];
 
-/** Each layer of the app, with the layers above it, which it must not import. */
-const FORBIDDEN_IMPORTS = {
+/** Each directory of the app, with the directories that it must not import from. */
+const FORBIDDEN_DIRECTORIES = {
   app: [],
   components: ['app'],
   hooks: ['app', 'components'],
   services: ['app', 'components', 'hooks'],
   stores: ['app', 'components', 'hooks'],
-  locales: ['app', 'components', 'hooks', 'stores'],
+  locales: ['app', 'components', 'hooks', 'services', 'stores'],
   theme: ['app', 'components', 'hooks', 'services', 'stores'],
-  utils: ['app', 'components', 'hooks', 'stores', 'theme'],
+  utils: ['app', 'components', 'hooks', 'services', 'stores', 'locales', 'theme'],
+  config: ['app', 'components', 'hooks', 'services', 'stores', 'locales', 'theme'],
 };
+
+/** The types and limits of the API contract, which every directory may import. */
+const CONTRACT_MODULES = 'services/api/(types|\\w+\\.gen)$';
+
+const FLASH_LIST_IMPORT = {
+  name: '@shopify/flash-list',
+  allowTypeImports: true,
+  message: 'Use List or PagedList from components/ui/, which handle late layout events and animate insertions.',
+};
+
+function restrictImports(files, directories, { paths = [FLASH_LIST_IMPORT], patterns = [] } = {}) {
+  const forbiddenDirectories = [...directories, 'dev', 'tests'];
+  const layerPattern = {
+    regex: `^(\\.\\.?/)+(?!${CONTRACT_MODULES})(${forbiddenDirectories.join('|')})/`,
+    message: `${files} must not import from ${forbiddenDirectories.join(', ')}.`,
+  };
+  return {
+    files: [`frontend/${files}`],
+    ignores: TESTS,
+    rules: {
+      'no-console': 'error',
+      '@typescript-eslint/no-restricted-imports': ['error', { paths, patterns: [layerPattern, ...patterns] }],
+    },
+  };
+}
+
+const FEATURE_COMPONENT_IMPORT = { regex: '^\\.\\./\\w', message: 'components/ui/ must not import from a feature.' };
 
 export default defineConfig([
   globalIgnores(['**/*.gen.*', '**/dist', '**/.expo', '.local', 'backend', 'frontend/android', 'frontend/ios']),
@@ -49,22 +77,10 @@ export default defineConfig([
     ignores: TESTS,
     rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
   },
-  ...Object.entries(FORBIDDEN_IMPORTS).map(([layer, upperLayers]) => ({
-    files: [`frontend/${layer}/**`],
-    ignores: TESTS,
-    rules: {
-      'no-console': 'error',
-      'no-restricted-imports': [
-        'error',
-        {
-          patterns: [
-            {
-              regex: `^(\\.\\./)+(${[...upperLayers, 'dev', 'tests'].join('|')})/`,
-              message: `${layer}/ imports only from the layers below it, and never from dev/ or tests/.`,
-            },
-          ],
-        },
-      ],
-    },
-  })),
+  restrictImports('index.ts', []),
+  ...Object.entries(FORBIDDEN_DIRECTORIES).map(([directory, forbiddenDirectories]) =>
+    restrictImports(`${directory}/**/*.{ts,tsx}`, forbiddenDirectories),
+  ),
+  restrictImports('components/ui/*.{ts,tsx}', ['app'], { patterns: [FEATURE_COMPONENT_IMPORT] }),
+  restrictImports('components/ui/List.tsx', ['app'], { paths: [], patterns: [FEATURE_COMPONENT_IMPORT] }),
 ]);

@@ -20,9 +20,10 @@ export async function applyFontScale(page: Page, fontScale: number) {
       return Infinity;
     }
 
-    const texts = [...document.querySelectorAll<HTMLElement>('body :not(svg *)')]
+    const texts = Array.from(document.querySelectorAll<HTMLElement>('body :not(svg *)'))
       .filter(
-        (element) => element.matches('input, textarea') || [...element.childNodes].some((node) => node instanceof Text),
+        (element) =>
+          element.matches('input, textarea') || Array.from(element.childNodes).some((node) => node instanceof Text),
       )
       .map((element) => {
         const { fontSize, lineHeight } = getComputedStyle(element);

@@ -3,9 +3,9 @@ import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { i18n } from '../../../locales/i18n';
 import { type Account, type DemoLogin, signInAs } from './accounts';
-import { apiUrl } from './environment';
 import { expect, test } from './fixtures';
 import { applyFontScale } from './fontScale';
+import { isApiRequest, stallApi } from './network';
 
 /** One screen in one state. `npm run screenshots` captures it, and `npm test` checks its accessibility. */
 export type Scene = {
@@ -20,7 +20,7 @@ export type Scene = {
 };
 
 const ANIMATION_MS = 700;
-/** react-native-web wraps a Modal, here the dropdown's, in a dialog element that a phone does not have. */
+/** react-native-web wraps a Modal in a dialog element that a phone does not have, and the dropdown takes no name for it. */
 const UNNAMED_MODAL_WRAPPER = /^aria-dialog-name: <div aria-modal="true" class="[^"]*" role="dialog">$/;
 
 async function waitUntilLoaded(page: Page, t: TFunction) {
@@ -29,10 +29,8 @@ async function waitUntilLoaded(page: Page, t: TFunction) {
 }
 
 async function restartWithBrokenApi(page: Page, state: 'loading' | 'error') {
-  await page.route(
-    (url) => url.origin === apiUrl && url.pathname !== '/healthz',
-    (route) => (state === 'error' ? route.fulfill({ status: 500, json: { code: 'internal' } }) : undefined),
-  );
+  if (state === 'loading') await stallApi(page);
+  else await page.route(isApiRequest, (route) => route.fulfill({ status: 500, json: { code: 'internal' } }));
   await page.addInitScript(() => localStorage.removeItem('query-cache:v1'));
   await page.reload();
   await page.getByRole('button').or(page.getByRole('tab')).first().waitFor();

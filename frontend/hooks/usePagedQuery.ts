@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query';
 import type { Page } from '../services/api/types';
 import { queryClient } from '../services/queryClient';
+import { useIsOffline } from '../stores/network';
 
 type PagedQueryOptions<Item> = {
   queryKey: QueryKey;
@@ -14,7 +15,7 @@ type PagedQueryOptions<Item> = {
   enabled?: boolean;
   meta?: QueryMeta;
   staleTime?: number;
-  /** Keeps showing the previous key's items while a new key loads, as a search field needs. */
+  /** Keeps showing the previous key's items while a new key loads, as a search field needs. Offline it does not. */
   keepsPreviousItems?: boolean;
 };
 
@@ -30,20 +31,24 @@ export function usePagedQuery<Item>({
   keepsPreviousItems,
   ...options
 }: PagedQueryOptions<Item>): PagedQuery<Item> {
+  const isOffline = useIsOffline();
   return useInfiniteQuery({
     ...options,
     queryFn: ({ pageParam, signal }) => fetchPage(pageParam ?? undefined, signal),
     initialPageParam: null as string | null,
     getNextPageParam: (lastPage: Page<Item>) => lastPage.nextPage,
-    placeholderData: keepsPreviousItems ? (previousData) => previousData : undefined,
+    placeholderData: keepsPreviousItems && !isOffline ? (previousData) => previousData : undefined,
     select: flattenPages<Item>,
   });
 }
 
-/** Changes the items of every cached list under queryKey. Items that are returned unchanged keep their identity. */
+/** Changes the items of every cached list under queryKey. Each list keeps its age, and unchanged items their identity. */
 export function updatePagedItems<Item>(queryKey: QueryKey, update: (items: Item[]) => Item[]): void {
-  queryClient.setQueriesData<InfiniteData<Page<Item>>>(
-    { queryKey },
-    (data) => data && { ...data, pages: data.pages.map((page) => ({ ...page, items: update(page.items) })) },
-  );
+  for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
+    queryClient.setQueryData<InfiniteData<Page<Item>>>(
+      query.queryKey,
+      (data) => data && { ...data, pages: data.pages.map((page) => ({ ...page, items: update(page.items) })) },
+      { updatedAt: query.state.dataUpdatedAt },
+    );
+  }
 }

@@ -36,3 +36,8 @@ export function showError(error: unknown): void {
   if (hasErrorCode(error, 'unauthenticated')) promptForSignIn();
   else showToast({ message: getErrorMessage(error), tone: 'error' });
 }
+
+/** Treats a missing item as deleted, which it is when the response to an earlier attempt was lost. */
+export function ignoreNotFound(error: unknown): void {
+  if (!hasErrorCode(error, 'not_found')) throw error;
+}

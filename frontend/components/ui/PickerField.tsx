@@ -6,23 +6,32 @@ import { Touchable } from './Touchable';
 
 type PickerFieldProps = {
   label: string;
-  icon: IconName;
+  icon?: IconName;
   value: string | undefined;
   placeholder: string;
   error?: string;
   onPress: () => void;
+  className?: string;
 };
 
 /** A form field that shows a choice and opens a sheet to change it. */
-export function PickerField({ label, icon, value, placeholder, error, onPress }: PickerFieldProps): ReactElement {
+export function PickerField({
+  label,
+  icon,
+  value,
+  placeholder,
+  error,
+  onPress,
+  className,
+}: PickerFieldProps): ReactElement {
   return (
-    <Field label={label} error={error}>
+    <Field label={label} error={error} className={className}>
       <Touchable
         aria-label={`${label}, ${value ?? placeholder}`}
         onPress={() => onPress()}
-        className={`min-h-12 flex-row items-center gap-2.5 rounded-input border bg-surface px-4 py-2 ${error ? 'border-danger' : 'border-surface'}`}
+        className={`min-h-12 flex-row items-center gap-2.5 rounded-input border bg-surface px-3.5 py-2 ${error ? 'border-danger' : 'border-surface'}`}
       >
-        <Icon name={icon} tone={value ? 'link' : 'muted'} />
+        {icon && <Icon name={icon} tone={value ? 'link' : 'muted'} />}
         <Text tone={value ? 'foreground' : 'muted'} numberOfLines={2} className="flex-1">
           {value ?? placeholder}
         </Text>

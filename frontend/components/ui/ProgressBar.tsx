@@ -13,6 +13,9 @@ type ProgressBarProps = {
   className?: string;
 };
 
+/** Rounds the end of a bar that is up to 8 dp high. */
+const FILL_RADIUS = 4;
+
 /** A decorative bar that animates to its fraction. Show the number beside it. */
 export function ProgressBar({
   fraction,
@@ -25,7 +28,7 @@ export function ProgressBar({
   const widthStyle = useAnimatedStyle(() => ({ width: `${percent.get()}%` }), [percent]);
   return (
     <View aria-hidden className={`flex-row overflow-hidden bg-surface ${className}`}>
-      <Animated.View style={[{ backgroundColor: colors[tone] }, widthStyle]} />
+      <Animated.View style={[{ backgroundColor: colors[tone], borderRadius: FILL_RADIUS }, widthStyle]} />
     </View>
   );
 }

@@ -12,8 +12,7 @@ export function useRefreshControl(refresh: () => Promise<unknown>): ReactElement
   async function handleRefresh(): Promise<void> {
     if (isOffline) return;
     setIsRefreshing(true);
-    await refresh();
-    setIsRefreshing(false);
+    await refresh().finally(() => setIsRefreshing(false));
   }
 
   return (

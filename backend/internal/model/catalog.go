@@ -87,6 +87,10 @@ type Correction struct {
 // CanSeeEntry reports whether the viewer may read a catalog entry. An approved entry is public;
 // any other is visible to the student who suggested it and to moderators.
 func (user *User) CanSeeEntry(status api.EntryStatus, suggestedByID *string) bool {
-	isSuggester := suggestedByID != nil && user.HasID(*suggestedByID)
-	return status == api.EntryStatusApproved || isSuggester || user.IsModerator()
+	return status == api.EntryStatusApproved || user.IsSuggester(suggestedByID) || user.IsModerator()
+}
+
+// IsSuggester reports whether the viewer suggested the entry that has the given suggested_by_id.
+func (user *User) IsSuggester(suggestedByID *string) bool {
+	return suggestedByID != nil && user.HasID(*suggestedByID)
 }

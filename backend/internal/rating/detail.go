@@ -16,15 +16,27 @@ type DetailRow struct {
 	AvgDifficulty     *float64
 	UniversityAverage *float64
 	Facets            facetList `gorm:"serializer:json"`
+	SuggestedByID     *string
 	IsSaved           bool
 	HasOwnReview      bool
 	OwnReview         *api.Review `gorm:"-"`
 }
 
+// detailTarget is the row of one entry type.
+type detailTarget interface {
+	getDetail() *DetailRow
+	// clearRatings leaves the row as it is for an entry with no reviews.
+	clearRatings()
+}
+
 func (row *DetailRow) getDetail() *DetailRow { return row }
 
+func (row *DetailRow) clearRatings() {
+	row.ReviewCount, row.Score, row.AvgDifficulty, row.TakeAgainPct, row.Facets = 0, nil, nil, nil, nil
+}
+
 // detailColumns reads only counters, so its cost does not depend on the number of reviews.
-const detailColumns = summaryColumns + `,
+const detailColumns = summaryColumns + `, entries.suggested_by_id,
 	round_mean(stats.difficulty_sum, stats.review_count) AS avg_difficulty,
 	(SELECT round_mean(score_thirds_sum, 3 * review_count) FROM university_stats
 		WHERE university_id = entries.university_id AND target_type = entries.type) AS university_average,
@@ -37,14 +49,19 @@ const detailColumns = summaryColumns + `,
 // loadDetail fills row with detailColumns and extraColumns in one statement. A second one runs only
 // for a viewer who has reviewed the entry.
 func (service *Service) loadDetail(
-	ctx context.Context, viewer *model.User, entryType api.EntryType, id, extraColumns string, row interface{ getDetail() *DetailRow },
+	ctx context.Context, viewer *model.User, entryType api.EntryType, id, extraColumns string, row detailTarget,
 ) error {
 	err := service.DB.WithContext(ctx).Raw(`SELECT `+detailColumns+`, `+extraColumns+` FROM (?) entries `+summaryJoins,
 		viewer.NullableID(), viewer.NullableID(), review.SelectVisibleTarget(viewer, entryType, id)).Take(row).Error
 	if err != nil {
 		return database.MapNotFound(err, string(entryType))
 	}
-	if detail := row.getDetail(); detail.HasOwnReview {
+	detail := row.getDetail()
+	// The ratings of a pending entry are its suggester's review, which a moderator must not read before the public.
+	if detail.Status != api.EntryStatusApproved && !viewer.IsSuggester(detail.SuggestedByID) {
+		row.clearRatings()
+	}
+	if detail.HasOwnReview {
 		detail.OwnReview, err = service.reviews.FindOwn(ctx, viewer, detail.ID)
 	}
 	return err
@@ -66,6 +83,11 @@ const professorColumns = `(
 type professorRow struct {
 	DetailRow
 	Courses []api.ProfessorCourse `gorm:"serializer:json"`
+}
+
+func (row *professorRow) clearRatings() {
+	row.DetailRow.clearRatings()
+	row.Courses = []api.ProfessorCourse{}
 }
 
 // GetProfessor returns the professor that id names or was merged into.
@@ -92,6 +114,11 @@ const courseColumns = `to_json(ARRAY(
 type courseRow struct {
 	DetailRow
 	Professors []api.CourseProfessor `gorm:"serializer:json"`
+}
+
+func (row *courseRow) clearRatings() {
+	row.DetailRow.clearRatings()
+	row.Professors = []api.CourseProfessor{}
 }
 
 // GetCourse returns the course that id names or was merged into.

@@ -9,9 +9,6 @@ import (
 	"zameel/api"
 )
 
-// minGradeCount is the smallest published grade distribution; a smaller one could identify a student.
-const minGradeCount = 5
-
 var (
 	gradeLetters = []string{"A", "B", "C", "D", "F"}
 	seasons      = []string{"winter", "spring", "summer", "fall"}
@@ -53,15 +50,13 @@ func (facets facetList) countStars() api.StarCounts {
 	return counts
 }
 
+// listGrades is empty until the facet counts a batch of five grades; see the table review_grades.
 func (facets facetList) listGrades() []api.GradeCount {
-	grades, gradeCount := []api.GradeCount{}, 0
-	for _, letter := range gradeLetters {
-		count := facets.findRow("grade", letter).Count
-		grades = append(grades, api.GradeCount{Letter: letter, Count: count})
-		gradeCount += count
-	}
-	if gradeCount < minGradeCount {
-		return []api.GradeCount{}
+	grades := []api.GradeCount{}
+	if slices.ContainsFunc(facets, func(row facetRow) bool { return row.Facet == "grade" }) {
+		for _, letter := range gradeLetters {
+			grades = append(grades, api.GradeCount{Letter: letter, Count: facets.findRow("grade", letter).Count})
+		}
 	}
 	return grades
 }

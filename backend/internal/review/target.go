@@ -37,9 +37,8 @@ func LockTarget(tx *gorm.DB, user *model.User, entryType api.EntryType, id strin
 	if target.MergedIntoID != nil {
 		return LockTarget(tx, user, entryType, *target.MergedIntoID)
 	}
-	isOwnSuggestion := target.SuggestedByID != nil && user.HasID(*target.SuggestedByID)
 	switch {
-	case target.Status == api.EntryStatusApproved, target.Status == api.EntryStatusPending && isOwnSuggestion:
+	case target.Status == api.EntryStatusApproved, target.Status == api.EntryStatusPending && user.IsSuggester(target.SuggestedByID):
 		return target, nil
 	case user.CanSeeEntry(target.Status, target.SuggestedByID):
 		return target, apperror.New(apperror.Invalid, "entry_not_approved", "the %s is %s", entryType, target.Status)

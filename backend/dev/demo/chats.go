@@ -61,16 +61,16 @@ func (seeder *seeder) listConversations() []conversation {
 	return conversations
 }
 
-func (seeder *seeder) seedChats(ctx context.Context) error {
+func (seeder *seeder) seedChats(context.Context) error {
 	for _, conversation := range seeder.listConversations() {
-		if err := seeder.seedConversation(ctx, conversation); err != nil {
+		if err := seeder.seedConversation(conversation); err != nil {
 			return err
 		}
 	}
 	return nil
 }
 
-func (seeder *seeder) seedConversation(ctx context.Context, conversation conversation) error {
+func (seeder *seeder) seedConversation(conversation conversation) error {
 	var listing model.Listing
 	if err := seeder.DB.Take(&listing, "title = ?", conversation.listingTitle).Error; err != nil {
 		return err
@@ -83,7 +83,9 @@ func (seeder *seeder) seedConversation(ctx context.Context, conversation convers
 		return err
 	}
 	if conversation.isLastUnread {
-		seeder.notifyOfMessage(ctx, chat, messages[len(messages)-1])
+		if err := seeder.notifyOfMessage(chat, messages[len(messages)-1]); err != nil {
+			return err
+		}
 	}
 	if listing.Status != api.SaleStatusSold {
 		return nil
@@ -114,14 +116,12 @@ func buildChat(conversation conversation, listing model.Listing) (model.Chat, []
 	return chat, messages
 }
 
-func (seeder *seeder) notifyOfMessage(ctx context.Context, chat model.Chat, message model.Message) {
+func (seeder *seeder) notifyOfMessage(chat model.Chat, message model.Message) error {
 	recipientID := *chat.SellerID
 	if recipientID == *message.SenderID {
 		recipientID = *chat.BuyerID
 	}
-	dependencies := seeder.Dependencies
-	dependencies.Now, dependencies.Push = func() time.Time { return message.SentAt }, nil
-	notification.New(dependencies).Notify(ctx, notification.Notice{
+	return seeder.storeNotice(message.SentAt, notification.Notice{
 		RecipientID: recipientID, ActorID: *message.SenderID, Kind: api.NotificationKindMessage,
 		SubjectType: api.NotificationSubjectTypeMessage, SubjectID: message.ID,
 	})

@@ -10,7 +10,7 @@ import (
 )
 
 // seedNotifications tells authors about the comments on their posts. Those older than a day are read.
-func (seeder *seeder) seedNotifications(ctx context.Context) error {
+func (seeder *seeder) seedNotifications(context.Context) error {
 	var comments []struct {
 		model.Comment
 		PostAuthorID string
@@ -22,12 +22,20 @@ func (seeder *seeder) seedNotifications(ctx context.Context) error {
 		return err
 	}
 	for _, comment := range comments {
-		dependencies := seeder.Dependencies
-		dependencies.Now, dependencies.Push = func() time.Time { return comment.CreatedAt }, nil
-		notification.New(dependencies).Notify(ctx, notification.Notice{
+		err := seeder.storeNotice(comment.CreatedAt, notification.Notice{
 			RecipientID: comment.PostAuthorID, Kind: api.NotificationKindComment, ActorID: comment.AuthorID,
 			SubjectType: api.NotificationSubjectTypeComment, SubjectID: comment.ID,
 		})
+		if err != nil {
+			return err
+		}
 	}
 	return seeder.DB.Exec("UPDATE notifications SET is_read = true WHERE kind = 'comment' AND created_at < ?", seeder.Now().Add(-24*time.Hour)).Error
+}
+
+// storeNotice stores a notification of the past, without an alert.
+func (seeder *seeder) storeNotice(createdAt time.Time, notice notification.Notice) error {
+	dependencies := seeder.Dependencies
+	dependencies.Now = func() time.Time { return createdAt }
+	return notification.New(dependencies).NewOutbox().Store(seeder.DB, notice)
 }

@@ -31,17 +31,27 @@ const insertMessage = `
 	)
 	SELECT message.*, recipient_id FROM message, chat`
 
-// Send stores a message, then publishes it to both members and notifies the recipient.
+// Send stores a message with its notification, then publishes it to both members and alerts the recipient.
 // For a resend it does none of that, and returns the stored message with isResend set.
 func (service *Service) Send(ctx context.Context, viewer *model.User, event api.ChatSendEvent) (message api.Message, isResend bool, err error) {
 	var stored struct {
 		api.Message
 		RecipientID string
 	}
-	err = service.DB.WithContext(ctx).Raw(insertMessage, map[string]any{
-		"id": uuid.NewString(), "chat": event.ChatID, "sender": viewer.ID,
-		"client_message_id": event.ClientMessageID, "text": event.Text, "now": service.Now(),
-	}).Take(&stored).Error
+	outbox := service.notifications.NewOutbox()
+	err = service.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		err := tx.Raw(insertMessage, map[string]any{
+			"id": uuid.NewString(), "chat": event.ChatID, "sender": viewer.ID,
+			"client_message_id": event.ClientMessageID, "text": event.Text, "now": service.Now(),
+		}).Take(&stored).Error
+		if err != nil {
+			return err
+		}
+		return outbox.Store(tx, notification.Notice{
+			RecipientID: stored.RecipientID, ActorID: viewer.ID, Kind: api.NotificationKindMessage,
+			SubjectType: api.NotificationSubjectTypeMessage, SubjectID: stored.ID,
+		})
+	})
 	if errors.Is(err, gorm.ErrRecordNotFound) || database.IsUniqueViolation(err, "messages_one_per_client_id") {
 		message, err = service.findResent(ctx, viewer, event)
 		return message, err == nil, err
@@ -51,10 +61,7 @@ func (service *Service) Send(ctx context.Context, viewer *model.User, event api.
 	}
 
 	service.Events.PublishToUsers(ctx, []string{stored.RecipientID, viewer.ID}, MessageEvent, stored.Message)
-	service.notifications.Notify(ctx, notification.Notice{
-		RecipientID: stored.RecipientID, ActorID: viewer.ID, Kind: api.NotificationKindMessage,
-		SubjectType: api.NotificationSubjectTypeMessage, SubjectID: stored.ID,
-	})
+	outbox.Deliver(ctx)
 	return stored.Message, false, nil
 }
 

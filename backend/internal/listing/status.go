@@ -21,7 +21,7 @@ func (service *Service) SetStatus(ctx context.Context, viewer *model.User, id st
 	if update.BuyerID != nil && !isSold {
 		return api.Listing{}, apperror.NewInvalid("buyerId requires the status sold, got %s", update.Status)
 	}
-	var isNewSale bool
+	outbox := service.notifications.NewOutbox()
 	err := service.changeOwn(ctx, viewer, id, func(tx *gorm.DB, row model.Listing) error {
 		var soldAt *time.Time
 		if isSold {
@@ -34,18 +34,18 @@ func (service *Service) SetStatus(ctx context.Context, viewer *model.User, id st
 		if err := deleteUnratedSales(tx, id, update.BuyerID); err != nil || update.BuyerID == nil {
 			return err
 		}
-		isNewSale, err = recordSale(tx, row, *update.BuyerID)
-		return err
+		if isNewSale, err := recordSale(tx, row, *update.BuyerID); err != nil || !isNewSale {
+			return err
+		}
+		return outbox.Store(tx, notification.Notice{
+			RecipientID: *update.BuyerID, ActorID: viewer.ID, Kind: api.NotificationKindRatingInvitation,
+			SubjectType: api.NotificationSubjectTypeListing, SubjectID: id,
+		})
 	})
 	if err != nil {
 		return api.Listing{}, err
 	}
-	if isNewSale {
-		service.notifications.Notify(ctx, notification.Notice{
-			RecipientID: *update.BuyerID, ActorID: viewer.ID, Kind: api.NotificationKindRatingInvitation,
-			SubjectType: api.NotificationSubjectTypeListing, SubjectID: id,
-		})
-	}
+	outbox.Deliver(ctx)
 	return service.Get(ctx, viewer, id)
 }
 

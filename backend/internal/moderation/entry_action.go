@@ -79,11 +79,13 @@ func (transaction *transaction) logEntryStatus(request api.ModerationActionReque
 	if entry.Status == api.EntryStatusMerged {
 		decision.Action = api.ModerationActionMerge
 	}
-	if kind, hasKind := notificationKindByEntryStatus[entry.Status]; hasKind && entry.SuggestedByID != nil {
-		transaction.addNotice(*entry.SuggestedByID, kind, request.TargetType, request.TargetID)
+	if _, err := transaction.logDecision(decision); err != nil {
+		return err
 	}
-	_, err := transaction.logDecision(decision)
-	return err
+	if kind, hasKind := notificationKindByEntryStatus[entry.Status]; hasKind && entry.SuggestedByID != nil {
+		return transaction.storeNotice(*entry.SuggestedByID, kind, request.TargetType, request.TargetID)
+	}
+	return nil
 }
 
 func (transaction *transaction) logEntryChanges(entryType api.ModerationTargetType, entryID string, changes []api.FieldChange) error {

@@ -4,7 +4,6 @@ import (
 	"zameel/api"
 	"zameel/internal/apperror"
 	"zameel/internal/model"
-	"zameel/internal/notification"
 )
 
 func (transaction *transaction) applyItemAction(request api.ModerationActionRequest) error {
@@ -59,14 +58,10 @@ func (transaction *transaction) setHidden(target item, isHidden bool) error {
 	if isHidden {
 		kind = api.NotificationKindContentHidden
 	}
-	transaction.addNotice(target.OwnerID, kind, target.Type, target.ID)
-	return updateVisibility(transaction.db, target, isHidden)
-}
-
-func (transaction *transaction) addNotice(recipientID string, kind api.NotificationKind, subjectType api.ModerationTargetType, subjectID string) {
-	transaction.notices = append(transaction.notices, notification.Notice{
-		RecipientID: recipientID, Kind: kind, SubjectType: api.NotificationSubjectType(subjectType), SubjectID: subjectID,
-	})
+	if err := updateVisibility(transaction.db, target, isHidden); err != nil {
+		return err
+	}
+	return transaction.storeNotice(target.OwnerID, kind, target.Type, target.ID)
 }
 
 // closeCase takes the decision's target out of the queue and resolves its open reports. It logs

@@ -54,8 +54,8 @@ func (transaction *transaction) updateAccountStatus(userID string) error {
 		status, kind = api.UserStatusSuspended, api.NotificationKindAccountSuspended
 	}
 	result := transaction.db.Model(&model.User{}).Where("id = ? AND status <> ?", userID, status).Update("status", status)
-	if result.RowsAffected > 0 {
-		transaction.addNotice(userID, kind, api.ModerationTargetTypeUser, userID)
+	if result.Error != nil || result.RowsAffected == 0 {
+		return result.Error
 	}
-	return result.Error
+	return transaction.storeNotice(userID, kind, api.ModerationTargetTypeUser, userID)
 }

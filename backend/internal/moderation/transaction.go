@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"zameel/api"
 	"zameel/internal/model"
 	"zameel/internal/notification"
 )
@@ -17,23 +18,24 @@ type transaction struct {
 	now time.Time
 	// moderator is nil when the decisions are automatic.
 	moderator *model.User
-	// notices are sent after the commit.
-	notices []notification.Notice
+	outbox    *notification.Outbox
 }
 
 func (service *Service) runTransaction(ctx context.Context, moderator *model.User, run func(*transaction) error) error {
-	transaction := &transaction{now: service.Now(), moderator: moderator}
+	outbox := service.notifications.NewOutbox()
 	err := service.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		transaction.db = tx
-		return run(transaction)
+		return run(&transaction{db: tx, now: service.Now(), moderator: moderator, outbox: outbox})
 	})
-	if err != nil {
-		return err
+	if err == nil {
+		outbox.Deliver(ctx)
 	}
-	for _, notice := range transaction.notices {
-		service.notifications.Notify(ctx, notice)
-	}
-	return nil
+	return err
+}
+
+func (transaction *transaction) storeNotice(recipientID string, kind api.NotificationKind, subjectType api.ModerationTargetType, subjectID string) error {
+	return transaction.outbox.Store(transaction.db, notification.Notice{
+		RecipientID: recipientID, Kind: kind, SubjectType: api.NotificationSubjectType(subjectType), SubjectID: subjectID,
+	})
 }
 
 // logDecision stores decision as the current one of its subject and topic, and returns its ID.

@@ -54,9 +54,11 @@ func (f *fixture) execute(statement string, arguments ...any) {
 
 func (f *fixture) notify(kind api.NotificationKind, actorID string, subjectType api.NotificationSubjectType, subjectID string) {
 	f.Clock.Advance(time.Second)
-	notification.New(f.Dependencies).Notify(f.t.Context(), notification.Notice{
+	outbox := notification.New(f.Dependencies).NewOutbox()
+	require.NoError(f.t, outbox.Store(f.DB, notification.Notice{
 		RecipientID: f.recipient.User.ID, Kind: kind, ActorID: actorID, SubjectType: subjectType, SubjectID: subjectID,
-	})
+	}))
+	outbox.Deliver(f.t.Context())
 }
 
 func (f *fixture) sendMessage(text string) {

@@ -51,8 +51,6 @@ type notificationRow struct {
 	ActorID     *string
 	ActorName   string
 	Excerpt     string
-	// HasNotifications is the recipient's setting. Only insertNotification selects it.
-	HasNotifications bool
 }
 
 func (row notificationRow) toNotification() api.Notification {

@@ -50,17 +50,22 @@ func (service *Service) CreateComment(ctx context.Context, viewer *model.User, p
 	if err != nil {
 		return api.Comment{}, err
 	}
-	result := service.DB.WithContext(ctx).Clauses(clause.OnConflict{DoNothing: true}).
-		Create(&model.Comment{ID: id, PostID: postID, AuthorID: viewer.ID, Text: text, Status: api.PostStatusVisible})
-	if result.Error != nil {
-		return api.Comment{}, result.Error
-	}
-	if result.RowsAffected > 0 {
-		service.notifications.Notify(ctx, notification.Notice{
+	outbox := service.notifications.NewOutbox()
+	err = service.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		result := tx.Clauses(clause.OnConflict{DoNothing: true}).
+			Create(&model.Comment{ID: id, PostID: postID, AuthorID: viewer.ID, Text: text, Status: api.PostStatusVisible})
+		if result.Error != nil || result.RowsAffected == 0 {
+			return result.Error
+		}
+		return outbox.Store(tx, notification.Notice{
 			RecipientID: post.AuthorID, Kind: api.NotificationKindComment, ActorID: viewer.ID,
 			SubjectType: api.NotificationSubjectTypeComment, SubjectID: id,
 		})
+	})
+	if err != nil {
+		return api.Comment{}, err
 	}
+	outbox.Deliver(ctx)
 	return service.getComment(ctx, viewer, id)
 }
 

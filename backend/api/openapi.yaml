@@ -1682,6 +1682,7 @@ paths:
     get:
       operationId: getUploadImage
       summary: Get an uploaded image.
+      description: While its post or listing is hidden, the image and its thumbnail are 404 except to the author and moderators.
       x-access: guest
       parameters:
         - $ref: "#/components/parameters/Id"
@@ -3672,7 +3673,7 @@ components:
             $ref: "#/components/schemas/TagCount"
         grades:
           type: array
-          description: Empty with fewer than 5 reported grades.
+          description: Counts grades in complete batches of 5, so that no difference reveals one grade. Empty with no batch.
           items:
             $ref: "#/components/schemas/GradeCount"
         terms:

@@ -270,7 +270,10 @@ components:
         universityAverage: { type: number, format: double, nullable: true, description: The mean over the reviews of all professors of the university. }
         starCounts: { $ref: '#/components/schemas/StarCounts' }
         tags: { type: array, description: Most frequent first., items: { $ref: '#/components/schemas/TagCount' } }
-        grades: { type: array, description: Empty with fewer than 5 reported grades., items: { $ref: '#/components/schemas/GradeCount' } }
+        grades:
+          type: array
+          description: Counts grades in complete batches of 5, so that no difference reveals one grade. Empty with no batch.
+          items: { $ref: '#/components/schemas/GradeCount' }
         terms: { type: array, description: Oldest first., items: { $ref: '#/components/schemas/TermRating' } }
         courses: { type: array, description: Most reviewed first., items: { $ref: '#/components/schemas/ProfessorCourse' } }
         isSaved: { type: boolean }

@@ -30,6 +30,7 @@ paths:
     get:
       operationId: getUploadImage
       summary: Get an uploaded image.
+      description: While its post or listing is hidden, the image and its thumbnail are 404 except to the author and moderators.
       x-access: guest
       parameters:
         - $ref: '#/components/parameters/Id'

@@ -6,7 +6,7 @@ import (
 	"zameel/internal/upload"
 )
 
-// imageCacheControl excludes shared caches, which would keep serving a deleted image.
+// imageCacheControl excludes shared caches, which would keep serving a deleted or hidden image.
 const imageCacheControl = "private, max-age=31536000, immutable"
 
 func (server *Server) CreateUpload(ctx context.Context, request CreateUploadRequestObject) (CreateUploadResponseObject, error) {
@@ -14,18 +14,18 @@ func (server *Server) CreateUpload(ctx context.Context, request CreateUploadRequ
 	return CreateUpload201JSONResponse(created), err
 }
 
-func (server *Server) GetUploadImage(_ context.Context, request GetUploadImageRequestObject) (GetUploadImageResponseObject, error) {
-	response, err := server.openImage(request.ID, upload.FullSize)
+func (server *Server) GetUploadImage(ctx context.Context, request GetUploadImageRequestObject) (GetUploadImageResponseObject, error) {
+	response, err := server.openImage(ctx, request.ID, upload.FullSize)
 	return GetUploadImage200ImageJpegResponse{response}, err
 }
 
-func (server *Server) GetUploadThumbnail(_ context.Context, request GetUploadThumbnailRequestObject) (GetUploadThumbnailResponseObject, error) {
-	response, err := server.openImage(request.ID, upload.Thumbnail)
+func (server *Server) GetUploadThumbnail(ctx context.Context, request GetUploadThumbnailRequestObject) (GetUploadThumbnailResponseObject, error) {
+	response, err := server.openImage(ctx, request.ID, upload.Thumbnail)
 	return GetUploadThumbnail200ImageJpegResponse{response}, err
 }
 
-func (server *Server) openImage(id string, variant upload.Variant) (ImageImageJpegResponse, error) {
-	file, byteCount, err := server.uploads.OpenFile(id, variant)
+func (server *Server) openImage(ctx context.Context, id string, variant upload.Variant) (ImageImageJpegResponse, error) {
+	file, byteCount, err := server.uploads.OpenImage(ctx, getViewer(ctx), id, variant)
 	return ImageImageJpegResponse{
 		Body: file, ContentLength: byteCount, Headers: ImageResponseHeaders{CacheControl: imageCacheControl},
 	}, err

@@ -21,8 +21,8 @@ const (
 	Thumbnail Variant = ".thumbnail.jpg"
 )
 
-// OpenFile returns the JPEG file of the upload with the given UUID, and its size. The caller closes it.
-func (service *Service) OpenFile(id string, variant Variant) (content io.ReadCloser, byteCount int64, err error) {
+// openFile returns the JPEG file of an upload, and its size. The caller closes it.
+func (service *Service) openFile(id string, variant Variant) (content io.ReadCloser, byteCount int64, err error) {
 	file, err := os.Open(service.getPath(id, variant))
 	if errors.Is(err, fs.ErrNotExist) {
 		return nil, 0, apperror.NewNotFound("upload")

@@ -1,7 +1,8 @@
-// Package smtpserver runs an SMTP server without TLS on loopback, for one test.
+// Package smtpserver runs an SMTP server on loopback, for one test.
 package smtpserver
 
 import (
+	"crypto/tls"
 	"io"
 	"mime"
 	"mime/quotedprintable"
@@ -25,6 +26,7 @@ type Message struct {
 	Username, Password string
 	Sender, Recipient  string
 	Subject, Body      string
+	IsEncrypted        bool
 }
 
 // Server keeps the messages that it receives.
@@ -36,14 +38,34 @@ type Server struct {
 	messages []Message
 }
 
-// Start starts a server that stops when the test ends.
+// Start starts a server without TLS. Each kind of server stops when the test ends.
 func Start(t testing.TB) *Server {
-	t.Helper()
+	return serve(t, listen(t), nil)
+}
+
+// StartWithSTARTTLS starts a server that offers STARTTLS with settings.
+func StartWithSTARTTLS(t testing.TB, settings *tls.Config) *Server {
+	return serve(t, listen(t), settings)
+}
+
+// StartWithImplicitTLS starts a server that accepts only TLS connections, as an smtps:// address requires.
+func StartWithImplicitTLS(t testing.TB, settings *tls.Config) *Server {
+	return serve(t, tls.NewListener(listen(t), settings), nil)
+}
+
+func listen(t testing.TB) net.Listener {
 	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
 	require.NoError(t, err)
+	return listener
+}
+
+func serve(t testing.TB, listener net.Listener, upgradeSettings *tls.Config) *Server {
 	server := &Server{Address: listener.Addr().String()}
-	transport := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return &session{server: server}, nil }))
-	transport.AllowInsecureAuth = true
+	transport := smtp.NewServer(smtp.BackendFunc(func(connection *smtp.Conn) (smtp.Session, error) {
+		_, isEncrypted := connection.TLSConnectionState()
+		return &session{server: server, message: Message{IsEncrypted: isEncrypted}}, nil
+	}))
+	transport.AllowInsecureAuth, transport.TLSConfig = true, upgradeSettings
 	go func() { _ = transport.Serve(listener) }()
 	t.Cleanup(func() { _ = transport.Close() })
 	return server

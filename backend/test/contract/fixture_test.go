@@ -47,9 +47,11 @@ type caller struct {
 	idsByResource map[string][]string
 }
 
+var withoutRateLimits = testserver.WithEnvironment(map[string]string{"RATE_LIMIT_MULTIPLIER": "1000"})
+
 // startDemoServer returns a server with the demo data and no effective rate limits.
 func startDemoServer(t *testing.T) *testserver.Server {
-	server := testserver.New(t, testserver.WithEnvironment(map[string]string{"RATE_LIMIT_MULTIPLIER": "1000"}))
+	server := testserver.New(t, withoutRateLimits)
 	require.NoError(t, demo.Load(t.Context(), server.Dependencies))
 	return server
 }

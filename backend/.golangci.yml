@@ -24,7 +24,7 @@ linters:
         only-jobs-imports-asynq:
           files: ['!**/internal/jobs/**']
           deny:
-            - { pkg: github.com/hibiken/asynq, desc: use platform.JobQueue }
+            - { pkg: github.com/hibiken/asynq, desc: features declare platform.Task values }
         model-imports-no-feature:
           files: ['**/internal/model/**']
           list-mode: lax

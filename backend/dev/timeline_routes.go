@@ -15,11 +15,13 @@ func addTimelineRoutes(routes gin.IRoutes, dependencies platform.Dependencies) {
 	routes.POST("/polls/:id/close", func(c *gin.Context) {
 		ctx := c.Request.Context()
 		err := dependencies.DB.WithContext(ctx).Model(&model.Post{ID: c.Param("id")}).Update("poll_closes_at", dependencies.Now()).Error
+		if err == nil {
+			err = timeline.New(dependencies).AnnounceClosedPolls(ctx)
+		}
 		if err != nil {
 			c.String(http.StatusInternalServerError, "%v", err)
 			return
 		}
-		dependencies.Jobs.Enqueue(ctx, timeline.ClosePollsTaskName, c.Param("id"))
 		c.Status(http.StatusNoContent)
 	})
 }

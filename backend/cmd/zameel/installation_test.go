@@ -45,7 +45,7 @@ func newInstallation(t *testing.T) *installation {
 	mailServer := smtpserver.Start(t)
 	return &installation{t: t, directory: t.TempDir(), mailServer: mailServer, environment: []string{
 		"DATABASE_URL=" + testdb.Create(t, "TEMPLATE template0 ENCODING 'UTF8'"),
-		"REDIS_URL=" + testdb.GetRedisURL(),
+		"REDIS_URL=" + testdb.BuildRedisTestURL(t),
 		"REDIS_PREFIX=zameel-test-" + rand.Text(),
 		"HTTP_ADDR=127.0.0.1:0",
 		"JWT_SECRET=" + rand.Text() + rand.Text(),

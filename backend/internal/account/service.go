@@ -23,7 +23,7 @@ func (service *Service) ListTasks() []platform.Task {
 	return []platform.Task{{Name: "account:purge-expired", Schedule: "@hourly", Run: service.purgeExpired}}
 }
 
-func (service *Service) purgeExpired(ctx context.Context, _ string) error {
+func (service *Service) purgeExpired(ctx context.Context) error {
 	db, now := service.DB.WithContext(ctx), service.Now()
 	if err := db.Exec("DELETE FROM sessions WHERE expires_at < ?", now).Error; err != nil {
 		return err

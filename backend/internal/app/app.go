@@ -2,6 +2,7 @@
 package app
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"fmt"
@@ -22,7 +23,7 @@ import (
 	"zameel/internal/realtime"
 )
 
-// redisTimeout bounds the delay that an unreachable Redis adds to a request.
+// redisTimeout bounds the delay that an unreachable Redis adds to a request, unless REDIS_URL sets its own timeouts.
 const redisTimeout = 500 * time.Millisecond
 
 // App is one replica.
@@ -65,7 +66,7 @@ func New(ctx context.Context, settings config.Config, adapters platform.Adapters
 	app.metrics.MustRegister(collectors.NewGoCollector(), collectors.NewDBStatsCollector(pool, "zameel"),
 		collectors.NewProcessCollector(collectors.ProcessCollectorOpts{}))
 	app.Dependencies = platform.Dependencies{
-		Config: settings, DB: db, PageTokens: pageTokens, Events: app.hub, Jobs: app.queue, Adapters: adapters,
+		Config: settings, DB: db, PageTokens: pageTokens, Events: app.hub, Adapters: adapters,
 	}
 	limiter := ratelimit.New(redisClient, settings.RedisPrefix, settings.RateLimitMultiplier)
 	server := httpapi.NewServer(app.Dependencies, app.hub, limiter)
@@ -97,7 +98,9 @@ func openRedis(ctx context.Context, redisURL string) (*redis.Client, error) {
 	if err != nil {
 		return nil, errors.New("REDIS_URL is invalid, expected redis:// or rediss:// and [user:password@]host[:port][/database]")
 	}
-	options.DialTimeout, options.ReadTimeout, options.WriteTimeout = redisTimeout, redisTimeout, redisTimeout
+	options.DialTimeout = cmp.Or(options.DialTimeout, redisTimeout)
+	options.ReadTimeout = cmp.Or(options.ReadTimeout, redisTimeout)
+	options.WriteTimeout = cmp.Or(options.WriteTimeout, redisTimeout)
 	options.DialerRetries, options.MaxRetries = 1, 1
 	client := redis.NewClient(options)
 	if err := client.Ping(ctx).Err(); err != nil {

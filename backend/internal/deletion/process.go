@@ -36,7 +36,7 @@ func (service *Service) ProcessRequest(ctx context.Context, address string) erro
 }
 
 // processDueRequests continues after a failed account, which the next run tries again.
-func (service *Service) processDueRequests(ctx context.Context, _ string) error {
+func (service *Service) processDueRequests(ctx context.Context) error {
 	var users []model.User
 	err := service.DB.WithContext(ctx).Order("deletion_requested_at").
 		Find(&users, "deletion_requested_at <= ?", service.Now().Add(-model.DeletionDelay)).Error

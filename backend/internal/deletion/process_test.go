@@ -138,7 +138,7 @@ func TestFailingAccountDoesNotBlockLaterRequests(t *testing.T) {
 	failDeletes(t, server, "users", "OLD.id = '"+failing.User.ID+"'")
 	server.Clock.Advance(fourteenDays)
 
-	err := deletion.New(server.Dependencies).ListTasks()[0].Run(t.Context(), "")
+	err := deletion.New(server.Dependencies).ListTasks()[0].Run(t.Context())
 
 	require.ErrorContains(t, err, failing.User.ID)
 	requireDeleted(later)

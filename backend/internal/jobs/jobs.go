@@ -36,9 +36,9 @@ func NewQueue(client *redis.Client, name string) *Queue {
 	return &Queue{redis: client, client: asynq.NewClientFromRedisClient(client), name: name}
 }
 
-// Enqueue implements platform.JobQueue.
-func (queue *Queue) Enqueue(ctx context.Context, taskName, rowID string) {
-	_, err := queue.client.EnqueueContext(context.WithoutCancel(ctx), asynq.NewTask(taskName, []byte(rowID)),
+// Enqueue adds one run of the task, unless one is already waiting. It only logs a failure, because the schedule repeats.
+func (queue *Queue) Enqueue(ctx context.Context, taskName string) {
+	_, err := queue.client.EnqueueContext(ctx, asynq.NewTask(taskName, nil),
 		asynq.Queue(queue.name), asynq.MaxRetry(maxRetries), asynq.Timeout(taskTimeout), asynq.Unique(uniqueWindow))
 	if err != nil && !errors.Is(err, asynq.ErrDuplicateTask) {
 		slog.WarnContext(ctx, "job not enqueued", "task", taskName, "error", err)
@@ -50,13 +50,8 @@ func (queue *Queue) Start(ctx context.Context, tasks []platform.Task) (stop func
 	handlers := asynq.NewServeMux()
 	scheduler := cron.New(cron.WithLocation(time.UTC))
 	for _, task := range tasks {
-		handlers.HandleFunc(task.Name, func(ctx context.Context, job *asynq.Task) error {
-			return task.Run(ctx, string(job.Payload()))
-		})
-		if task.Schedule == "" {
-			continue
-		}
-		if _, err := scheduler.AddFunc(task.Schedule, func() { queue.Enqueue(ctx, task.Name, "") }); err != nil {
+		handlers.HandleFunc(task.Name, func(ctx context.Context, _ *asynq.Task) error { return task.Run(ctx) })
+		if _, err := scheduler.AddFunc(task.Schedule, func() { queue.Enqueue(ctx, task.Name) }); err != nil {
 			return nil, fmt.Errorf("schedule of task %s: %w", task.Name, err)
 		}
 	}

@@ -19,7 +19,7 @@ import (
 const jobTimeout = 30 * time.Second
 
 func newQueue(t *testing.T) *jobs.Queue {
-	options, err := redis.ParseURL(testdb.GetRedisURL())
+	options, err := redis.ParseURL(testdb.BuildRedisTestURL(t))
 	require.NoError(t, err)
 	client, name := redis.NewClient(options), "zameel-test-"+rand.Text()
 	t.Cleanup(func() {
@@ -33,13 +33,15 @@ func newQueue(t *testing.T) *jobs.Queue {
 	return jobs.NewQueue(client, name)
 }
 
-// newRecordingTask returns a task that sends each row ID that it receives to the channel.
-func newRecordingTask(schedule string) (platform.Task, chan string) {
-	rowIDs := make(chan string, 100)
-	return platform.Task{Name: "record", Schedule: schedule, Run: func(_ context.Context, rowID string) error {
-		rowIDs <- rowID
+// distantSchedule never comes due during a test.
+const distantSchedule = "@every 24h"
+
+// newRecordingTask returns a task that sends its name to runs.
+func newRecordingTask(name, schedule string, runs chan string) platform.Task {
+	return platform.Task{Name: name, Schedule: schedule, Run: func(context.Context) error {
+		runs <- name
 		return nil
-	}}, rowIDs
+	}}
 }
 
 func startWorkers(t *testing.T, queue *jobs.Queue, tasks ...platform.Task) {
@@ -48,67 +50,52 @@ func startWorkers(t *testing.T, queue *jobs.Queue, tasks ...platform.Task) {
 	t.Cleanup(stop)
 }
 
-func waitForJob(t *testing.T, rowIDs chan string) string {
+func waitForRun(t *testing.T, runs chan string) string {
 	select {
-	case rowID := <-rowIDs:
-		return rowID
+	case name := <-runs:
+		return name
 	case <-time.After(jobTimeout):
 		require.FailNow(t, "no job ran")
 		return ""
 	}
 }
 
-func TestJobEnqueuedByAFinishedRequestRunsWithItsRowID(t *testing.T) {
-	queue := newQueue(t)
-	task, rowIDs := newRecordingTask("")
-	startWorkers(t, queue, task)
-	ctx, finishRequest := context.WithCancel(t.Context())
-	finishRequest()
+func TestTaskRunsOnItsSchedule(t *testing.T) {
+	runs := make(chan string, 100)
 
-	queue.Enqueue(ctx, task.Name, "row-1")
+	startWorkers(t, newQueue(t), newRecordingTask("sweep", "@every 1s", runs))
 
-	assert.Equal(t, "row-1", waitForJob(t, rowIDs))
+	assert.Equal(t, "sweep", waitForRun(t, runs))
 }
 
 func TestDuplicateOfAPendingJobIsDropped(t *testing.T) {
-	queue := newQueue(t)
-	task, rowIDs := newRecordingTask("")
-	for _, rowID := range []string{"row-1", "row-1", "row-1", "row-2"} {
-		queue.Enqueue(t.Context(), task.Name, rowID)
+	queue, runs := newQueue(t), make(chan string, 100)
+	for _, name := range []string{"first", "first", "first", "second"} {
+		queue.Enqueue(t.Context(), name)
 	}
 
-	startWorkers(t, queue, task)
+	startWorkers(t, queue, newRecordingTask("first", distantSchedule, runs), newRecordingTask("second", distantSchedule, runs))
 
-	assert.ElementsMatch(t, []string{"row-1", "row-2"}, []string{waitForJob(t, rowIDs), waitForJob(t, rowIDs)})
-}
-
-func TestScheduledTaskRunsWithoutARowID(t *testing.T) {
-	task, rowIDs := newRecordingTask("@every 1s")
-
-	startWorkers(t, newQueue(t), task)
-
-	assert.Empty(t, waitForJob(t, rowIDs))
+	assert.ElementsMatch(t, []string{"first", "second"}, []string{waitForRun(t, runs), waitForRun(t, runs)})
 }
 
 func TestWorkersSurviveAPanickingTask(t *testing.T) {
-	queue := newQueue(t)
-	task, rowIDs := newRecordingTask("")
-	startWorkers(t, queue, task, platform.Task{Name: "panic", Run: func(_ context.Context, rowID string) error {
-		rowIDs <- rowID
+	queue, runs, panics := newQueue(t), make(chan string, 100), make(chan string, 100)
+	panicking := platform.Task{Name: "panic", Schedule: distantSchedule, Run: func(context.Context) error {
+		panics <- "panic"
 		panic("task failed")
-	}})
-	queue.Enqueue(t.Context(), "panic", "row-1")
-	waitForJob(t, rowIDs)
+	}}
+	startWorkers(t, queue, panicking, newRecordingTask("sweep", distantSchedule, runs))
+	queue.Enqueue(t.Context(), "panic")
+	waitForRun(t, panics)
 
-	queue.Enqueue(t.Context(), task.Name, "row-2")
+	queue.Enqueue(t.Context(), "sweep")
 
-	assert.Equal(t, "row-2", waitForJob(t, rowIDs))
+	assert.Equal(t, "sweep", waitForRun(t, runs))
 }
 
 func TestInvalidScheduleNamesItsTask(t *testing.T) {
-	task, _ := newRecordingTask("sometimes")
+	_, err := newQueue(t).Start(t.Context(), []platform.Task{newRecordingTask("sweep", "sometimes", nil)})
 
-	_, err := newQueue(t).Start(t.Context(), []platform.Task{task})
-
-	require.ErrorContains(t, err, "schedule of task record")
+	require.ErrorContains(t, err, "schedule of task sweep")
 }

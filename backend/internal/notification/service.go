@@ -28,7 +28,7 @@ func (service *Service) ListTasks() []platform.Task {
 	return []platform.Task{{Name: "notification:prune", Schedule: "17 * * * *", Run: service.deleteExpired}}
 }
 
-func (service *Service) deleteExpired(ctx context.Context, _ string) error {
+func (service *Service) deleteExpired(ctx context.Context) error {
 	return service.DB.WithContext(ctx).
 		Exec("DELETE FROM notifications WHERE created_at < ?", service.Now().Add(-retentionPeriod)).Error
 }

@@ -17,7 +17,6 @@ type Dependencies struct {
 	DB         *gorm.DB
 	PageTokens *pagetoken.Codec
 	Events     EventPublisher
-	Jobs       JobQueue
 	Adapters
 }
 
@@ -68,17 +67,11 @@ type EventPublisher interface {
 	RevalidateSessions(ctx context.Context, userID string)
 }
 
-// JobQueue runs a task in the background. The queue can lose a job, so each task also needs a
-// schedule that finds its due rows.
-type JobQueue interface {
-	Enqueue(ctx context.Context, taskName, rowID string)
-}
-
-// Task is background work. Run must be safe to call twice and on two replicas at once.
+// Task is scheduled background work. The queue can lose a job, so Run finds all of its due rows
+// itself. It must be safe to call twice and on two replicas at once.
 type Task struct {
 	Name string
-	// Schedule is a cron expression, or empty for a task that runs only when enqueued.
+	// Schedule is a cron expression.
 	Schedule string
-	// Run receives the enqueued row ID, or an empty string on a scheduled run.
-	Run func(ctx context.Context, rowID string) error
+	Run      func(ctx context.Context) error
 }

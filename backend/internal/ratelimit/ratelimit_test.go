@@ -31,7 +31,7 @@ func exhaustLimit(student testserver.Client) {
 }
 
 func openRedis(t *testing.T) *redis.Client {
-	options, err := redis.ParseURL(testdb.GetRedisURL())
+	options, err := redis.ParseURL(testdb.BuildRedisTestURL(t))
 	require.NoError(t, err)
 	return redis.NewClient(options)
 }

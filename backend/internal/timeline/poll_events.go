@@ -38,8 +38,8 @@ func (service *Service) publishVoteCounts(postID string) {
 	}
 }
 
-// announceClosedPolls sends each final result once. A poll closes by its timestamp, with or without this task.
-func (service *Service) announceClosedPolls(ctx context.Context, _ string) error {
+// AnnounceClosedPolls sends each final result once. A poll closes by its timestamp, with or without this task.
+func (service *Service) AnnounceClosedPolls(ctx context.Context) error {
 	now := service.Now()
 	var polls []pollRow
 	err := service.DB.WithContext(ctx).Raw(`

@@ -20,18 +20,11 @@ func waitForRevision(socket testserver.Socket, revision int) api.PollUpdate {
 	}
 }
 
-// openSocket returns once the hub has registered the connection.
-func openSocket(client testserver.Client) testserver.Socket {
-	socket := client.OpenSocket()
-	socket.ReadPendingEvents()
-	return socket
-}
-
 func TestVoterOnAnotherReplicaReceivesNewCounts(t *testing.T) {
 	f := newFixture(t)
 	poll := f.author.CreatePoll()
 	f.reader.CastVote(poll, 0)
-	socket := openSocket(f.reader.WithServer(f.StartReplica()))
+	socket := f.reader.WithServer(f.StartReplica()).OpenSocket()
 
 	voted := f.author.CastVote(poll, 2)
 
@@ -43,7 +36,7 @@ func TestVoterOnAnotherReplicaReceivesNewCounts(t *testing.T) {
 func TestUserWhoDidNotVoteReceivesNoCounts(t *testing.T) {
 	f := newFixture(t)
 	poll := f.author.CreatePoll()
-	authorSocket, voterSocket := openSocket(f.author), openSocket(f.reader)
+	authorSocket, voterSocket := f.author.OpenSocket(), f.reader.OpenSocket()
 
 	waitForRevision(voterSocket, *f.reader.CastVote(poll, 0).PollRevision)
 
@@ -53,7 +46,7 @@ func TestUserWhoDidNotVoteReceivesNoCounts(t *testing.T) {
 func TestCloseSendsTheResultToUsersWhoDidNotVote(t *testing.T) {
 	f := newFixture(t)
 	f.reader.CastVote(f.author.CreatePoll(), 1)
-	socket := openSocket(f.author)
+	socket := f.author.OpenSocket()
 	f.Clock.Advance(time.Hour)
 
 	f.RunTask(timeline.ClosePollsTaskName)
@@ -66,7 +59,7 @@ func TestCloseSendsTheResultToUsersWhoDidNotVote(t *testing.T) {
 func TestCloseIsAnnouncedOnce(t *testing.T) {
 	f := newFixture(t)
 	f.author.CreatePoll()
-	socket := openSocket(f.reader)
+	socket := f.reader.OpenSocket()
 	f.Clock.Advance(time.Hour)
 	f.RunTask(timeline.ClosePollsTaskName)
 	testserver.WaitForEvent[api.PollUpdate](socket, "poll:update")
@@ -79,7 +72,7 @@ func TestCloseIsAnnouncedOnce(t *testing.T) {
 func TestOpenPollIsNotAnnounced(t *testing.T) {
 	f := newFixture(t)
 	f.author.CreatePoll()
-	socket := openSocket(f.reader)
+	socket := f.reader.OpenSocket()
 	f.Clock.Advance(time.Hour - time.Second)
 
 	f.RunTask(timeline.ClosePollsTaskName)
@@ -90,7 +83,7 @@ func TestOpenPollIsNotAnnounced(t *testing.T) {
 func TestHiddenPollIsNotAnnounced(t *testing.T) {
 	f := newFixture(t)
 	f.setStatus("posts", f.author.CreatePoll().ID, api.PostStatusHidden)
-	socket := openSocket(f.reader)
+	socket := f.reader.OpenSocket()
 	f.Clock.Advance(time.Hour)
 
 	f.RunTask(timeline.ClosePollsTaskName)

@@ -31,5 +31,5 @@ func New(dependencies platform.Dependencies) *Service {
 
 // ListTasks returns the background work of this package.
 func (service *Service) ListTasks() []platform.Task {
-	return []platform.Task{{Name: ClosePollsTaskName, Schedule: "* * * * *", Run: service.announceClosedPolls}}
+	return []platform.Task{{Name: ClosePollsTaskName, Schedule: "* * * * *", Run: service.AnnounceClosedPolls}}
 }

@@ -25,7 +25,7 @@ func (service *Service) DeleteOwnerless(ctx context.Context) error {
 	return service.deleteUploads(ctx, "owner_id IS NULL")
 }
 
-func (service *Service) deleteUnused(ctx context.Context, _ string) error {
+func (service *Service) deleteUnused(ctx context.Context) error {
 	if err := service.DeleteOwnerless(ctx); err != nil {
 		return err
 	}

@@ -28,6 +28,14 @@ func GetRedisURL() string {
 	return cmp.Or(os.Getenv("REDIS_URL"), "redis://127.0.0.1:6379")
 }
 
+// BuildRedisTestURL returns GetRedisURL with timeouts that a busy machine does not reach.
+func BuildRedisTestURL(t testing.TB) string {
+	address, err := url.Parse(GetRedisURL())
+	require.NoError(t, err)
+	address.RawQuery = "dial_timeout=30s&read_timeout=30s&write_timeout=30s"
+	return address.String()
+}
+
 // GetServerURL returns DATABASE_URL or its local default.
 func GetServerURL() string {
 	return cmp.Or(os.Getenv("DATABASE_URL"), "postgres://postgres@127.0.0.1:5432/zameel_dev?sslmode=disable")

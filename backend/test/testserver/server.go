@@ -61,7 +61,7 @@ func New(t testing.TB, options ...Option) *Server {
 	server.Environment = map[string]string{
 		"DATABASE_URL":       testdb.CreateMigrated(t),
 		"DATABASE_POOL_SIZE": "8",
-		"REDIS_URL":          testdb.GetRedisURL(),
+		"REDIS_URL":          testdb.BuildRedisTestURL(t),
 		"REDIS_PREFIX":       "zameel-test-" + rand.Text(),
 		"JWT_SECRET":         rand.Text() + rand.Text(),
 		"SMTP_URL":           "smtp://127.0.0.1",
@@ -91,12 +91,13 @@ func (server *Server) start(adapters platform.Adapters) {
 	require.NoError(t, err)
 	replica, err := app.New(t.Context(), settings, adapters)
 	require.NoError(t, err)
+	// A schedule follows the wall clock, and would run a task at an arbitrary point of a test. Tests call RunTask.
+	server.tasks, replica.Tasks = replica.Tasks, nil
 	stopWorkers, err := replica.StartWorkers(context.Background())
 	require.NoError(t, err)
 	listener := httptest.NewServer(replica.Handler)
 
-	server.URL, server.DB = listener.URL, replica.Dependencies.DB
-	server.Dependencies, server.tasks = replica.Dependencies, replica.Tasks
+	server.URL, server.DB, server.Dependencies = listener.URL, replica.Dependencies.DB, replica.Dependencies
 	server.Stop = sync.OnceFunc(func() {
 		listener.Close()
 		stopWorkers()
@@ -123,7 +124,7 @@ func (server *Server) RunTask(name string) {
 	server.t.Helper()
 	for _, task := range server.tasks {
 		if task.Name == name {
-			require.NoError(server.t, task.Run(server.t.Context(), ""))
+			require.NoError(server.t, task.Run(server.t.Context()))
 			return
 		}
 	}

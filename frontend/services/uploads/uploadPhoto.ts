@@ -1,4 +1,3 @@
-import { Platform } from 'react-native';
 import { api } from '../api/client';
 import { getDevice } from '../device';
 
@@ -9,7 +8,7 @@ type UploadOptions = { idempotencyKey: string; signal: AbortSignal; onProgress: 
 /** Uploads a compressed photo and returns its server-relative URL. */
 export async function uploadPhoto(uri: string, { idempotencyKey, signal, onProgress }: UploadOptions): Promise<string> {
   const body = new FormData();
-  body.append('file', await createFilePart(uri));
+  body.append('file', await getDevice().createJpegPart(uri));
   const { url } = await api.post('/uploads', {
     body,
     idempotencyKey,
@@ -18,14 +17,4 @@ export async function uploadPhoto(uri: string, { idempotencyKey, signal, onProgr
     onUploadProgress: ({ progress = 0 }) => onProgress(progress),
   });
   return url;
-}
-
-/** React Native streams a file from its URI; a browser needs the bytes. */
-async function createFilePart(uri: string): Promise<Blob> {
-  if (Platform.OS === 'web') return (await fetch(uri)).blob();
-  return { uri, name: 'photo.jpg', type: 'image/jpeg' } as unknown as Blob;
-}
-
-export function resolveUploadUrl(url: string, isThumbnail: boolean): string {
-  return `${getDevice().apiUrl}${url}${isThumbnail ? '/thumbnail' : ''}`;
 }

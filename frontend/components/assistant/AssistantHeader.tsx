@@ -11,8 +11,8 @@ import { Chip } from '../ui/Chip';
 import { TabHeader } from '../ui/Header';
 import { IconButton } from '../ui/IconButton';
 
-/** Below this width, in dp at the default font size, the full label would truncate the title. */
-const FULL_QUOTA_LABEL_WIDTH = 360;
+/** Below this width, in dp at the default font size, a chip would truncate the title, so the quota goes above it. */
+const MIN_WIDTH_FOR_CHIP = 360;
 
 async function confirmClearHistory(): Promise<void> {
   const isConfirmed = await askConfirmation({
@@ -28,18 +28,14 @@ function withdrawConsent(): void {
   updateProfile({ hasAssistantConsent: false }).catch(showError);
 }
 
-function QuotaChip(): ReactElement | null {
-  const { t } = useTranslation();
-  const { data: quota } = useQuota();
-  const { width, fontScale } = useWindowDimensions();
-  const labelKey = width / fontScale < FULL_QUOTA_LABEL_WIDTH ? 'assistant.remainingShort' : 'assistant.remaining';
-  return quota ? <Chip label={t(labelKey, { remainingCount: quota.remainingCount })} /> : null;
-}
-
 type AssistantHeaderProps = { hasHistory: boolean; hasConsent: boolean; hasQuota: boolean };
 
 export function AssistantHeader({ hasHistory, hasConsent, hasQuota }: AssistantHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const { data: quota } = useQuota();
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForChip = width / fontScale >= MIN_WIDTH_FOR_CHIP;
+  const quotaLabel = hasQuota && quota ? t('assistant.remaining', { remainingCount: quota.remainingCount }) : undefined;
   const actions: MenuAction[] = [];
   if (hasHistory) {
     actions.push({
@@ -60,9 +56,10 @@ export function AssistantHeader({ hasHistory, hasConsent, hasQuota }: AssistantH
   return (
     <TabHeader
       title={title}
+      overline={hasRoomForChip ? undefined : quotaLabel}
       actions={
         <>
-          {hasQuota && <QuotaChip />}
+          {hasRoomForChip && quotaLabel ? <Chip label={quotaLabel} /> : null}
           {actions.length > 0 && (
             <IconButton
               icon="ellipsis-horizontal"

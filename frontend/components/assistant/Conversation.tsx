@@ -1,8 +1,7 @@
-import { type ReactElement, useCallback } from 'react';
+import { type ReactElement, useCallback, useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 import { type Turn, useTurns } from '../../hooks/assistant/queries';
 import { useQuestionForm } from '../../hooks/assistant/useQuestionForm';
-import { runAsStudent } from '../../services/account/access';
 import { QueryFallback } from '../ui/QueryFallback';
 import { Screen } from '../ui/Screen';
 import { SkeletonBlock } from '../ui/Skeleton';
@@ -21,7 +20,14 @@ function ConversationSkeleton(): ReactElement {
   );
 }
 
-export function Conversation({ header }: { header: ReactElement }): ReactElement {
+export type ConversationProps = {
+  header: ReactElement;
+  /** A starter question to ask. It can have been chosen before sign-in and consent. */
+  starter: string | undefined;
+  onChangeStarter: (starter: string | undefined) => void;
+};
+
+export function Conversation({ header, starter, onChangeStarter }: ConversationProps): ReactElement {
   // Read beside the form, so that a reply replaces its pending rows within one render.
   const history = useTurns();
   const form = useQuestionForm();
@@ -32,10 +38,16 @@ export function Conversation({ header }: { header: ReactElement }): ReactElement
     if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
   }, [hasNextPage, fetchNextPage]);
 
-  function askStarter(question: string): void {
+  const askStarter = useEffectEvent((question: string) => {
+    onChangeStarter(undefined);
+    // A starter would replace the text that is being written.
+    if (form.text !== '') return;
     form.setText(question);
     void form.submit();
-  }
+  });
+  useEffect(() => {
+    if (starter) askStarter(starter);
+  }, [starter]);
 
   function renderContent(): ReactElement {
     if (hasRows) {
@@ -49,12 +61,7 @@ export function Conversation({ header }: { header: ReactElement }): ReactElement
       );
     }
     if (!history.data) return <QueryFallback query={history} skeleton={<ConversationSkeleton />} />;
-    // A starter would replace the text that is being written.
-    return (
-      <Welcome>
-        {form.text === '' && <StarterQuestions onAsk={(question) => runAsStudent(() => askStarter(question))} />}
-      </Welcome>
-    );
+    return <Welcome>{form.text === '' && <StarterQuestions onAsk={onChangeStarter} />}</Welcome>;
   }
 
   return (

@@ -52,7 +52,7 @@ export function QuestionComposer({
         isDisabled={isReadOnly || isWaiting}
       />
       {hasDisclaimer && (
-        <Text variant="small" tone="muted" align="center" className="-mb-1">
+        <Text variant="small" tone="muted" align="center" maxFontSizeMultiplier={1.4} className="-mb-1">
           {t('assistant.disclaimer')}
         </Text>
       )}

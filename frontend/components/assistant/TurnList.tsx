@@ -1,8 +1,9 @@
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
-import { memo, type ReactElement, useEffect, useMemo, useRef } from 'react';
+import { memo, type ReactElement, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import type { Turn } from '../../hooks/assistant/queries';
+import { useQuestionScroll } from '../../hooks/assistant/useQuestionScroll';
 import { useTheme } from '../../theme/ThemeProvider';
 import { List } from '../ui/List';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
@@ -60,15 +61,7 @@ export const TurnList = memo(function TurnList({
     [turns, pendingQuestion, isWaiting],
   );
 
-  // A new question, and then its reply, scrolls that question to the top, so that a long reply reads from its start.
-  const lastRowId = rows.at(-1)?.id;
-  const lastQuestionIndex = rows.length - 2;
-  const scrolledRowId = useRef(lastRowId);
-  useEffect(() => {
-    if (scrolledRowId.current === lastRowId) return;
-    scrolledRowId.current = lastRowId;
-    void listRef.current?.scrollToIndex({ index: lastQuestionIndex, animated: true });
-  }, [lastRowId, lastQuestionIndex]);
+  useQuestionScroll(listRef, rows, isWaiting);
 
   return (
     <List

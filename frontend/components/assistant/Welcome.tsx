@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { runAsStudent } from '../../services/account/access';
 import { Icon } from '../ui/Icon';
 import { Illustration } from '../ui/Illustration';
 import { Text } from '../ui/Text';
@@ -43,7 +44,7 @@ export function StarterQuestions({ onAsk }: { onAsk: (question: string) => void 
           <Touchable
             key={key}
             aria-label={question}
-            onPress={() => onAsk(question)}
+            onPress={() => runAsStudent(() => onAsk(question))}
             className="min-h-[52px] flex-row items-center gap-3 rounded-3xl border border-outline px-4 py-2"
           >
             <Icon name={icon} tone="link" />

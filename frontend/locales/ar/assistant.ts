@@ -9,7 +9,6 @@ export const assistant = {
   placeholder: 'اسأل سؤالًا دراسيًا',
   signIn: 'سجّل الدخول لتسأل',
   remaining: 'المتبقي اليوم {{remainingCount}}',
-  remainingShort: 'بقي {{remainingCount}}',
   thinking: 'يفكّر…',
   copy: 'نسخ الإجابة',
   copied: 'نُسخت الإجابة',

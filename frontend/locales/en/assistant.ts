@@ -9,7 +9,6 @@ export const assistant = {
   placeholder: 'Ask a study question',
   signIn: 'Sign in to ask',
   remaining: '{{remainingCount}} left today',
-  remainingShort: '{{remainingCount}} left',
   thinking: 'Thinking…',
   copy: 'Copy answer',
   copied: 'Answer copied',

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
+import { createDeferredReply } from '../../../tests/deferredReply';
 import {
   buildUser,
   closeApp,
@@ -9,6 +10,7 @@ import {
   server,
   setOffline,
 } from '../../../tests/renderApp';
+import { recordRenderedTexts } from '../../../tests/renderedTexts';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
@@ -65,7 +67,7 @@ test('withdrawing consent brings the consent screen back', async () => {
 });
 
 test('a sent question shows with a waiting indicator', async () => {
-  server.onPost('/assistant').reply(() => new Promise(() => undefined));
+  server.onPost('/assistant').reply(createDeferredReply().reply);
   await openAssistant();
 
   sendQuestion();
@@ -126,6 +128,17 @@ test('offline, the history stays readable and the input is disabled', async () =
 
   expect(screen.getByText(reply.text)).toBeOnTheScreen();
   expect(getInput()).toBeDisabled();
+});
+
+test('a keystroke re-renders no turn', async () => {
+  await openAssistant({ turns: [reply, question] });
+  await screen.findByText(question.text);
+  const listRenderedTexts = recordRenderedTexts();
+
+  fireEvent.changeText(getInput(), 'W');
+
+  await screen.findByDisplayValue('W');
+  expect(listRenderedTexts()).not.toContain(question.text);
 });
 
 test('a reply can be copied', async () => {

@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AssistantHeader } from '../../../components/assistant/AssistantHeader';
 import { Consent } from '../../../components/assistant/Consent';
-import { Conversation } from '../../../components/assistant/Conversation';
+import { Conversation, type ConversationProps } from '../../../components/assistant/Conversation';
 import { StarterQuestions, Welcome } from '../../../components/assistant/Welcome';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
@@ -26,7 +26,9 @@ function Unavailable({ header }: { header: ReactElement }): ReactElement {
   );
 }
 
-function GuestAssistant({ isAvailable }: { isAvailable: boolean }): ReactElement {
+type GuestAssistantProps = { isAvailable: boolean; onAskStarter: (starter: string) => void };
+
+function GuestAssistant({ isAvailable, onAskStarter }: GuestAssistantProps): ReactElement {
   const { t } = useTranslation();
   const header = <TabHeader title={t('common.tabs.assistant')} />;
   const signInAndReturn = (): void => openSignIn(() => undefined);
@@ -34,24 +36,35 @@ function GuestAssistant({ isAvailable }: { isAvailable: boolean }): ReactElement
   return (
     <Screen header={header} footer={<Button label={t('assistant.signIn')} onPress={signInAndReturn} />}>
       <Welcome>
-        <StarterQuestions onAsk={signInAndReturn} />
+        <StarterQuestions onAsk={onAskStarter} />
       </Welcome>
     </Screen>
   );
 }
 
-function StudentAssistant({ isAvailable, hasConsent }: { isAvailable: boolean; hasConsent: boolean }): ReactElement {
+type StudentAssistantProps = Omit<ConversationProps, 'header'> & { isAvailable: boolean; hasConsent: boolean };
+
+function StudentAssistant({ isAvailable, hasConsent, ...starterProps }: StudentAssistantProps): ReactElement {
   const history = useTurns();
   const header = (
     <AssistantHeader hasHistory={Boolean(history.data?.length)} hasConsent={hasConsent} hasQuota={isAvailable} />
   );
   if (!isAvailable) return <Unavailable header={header} />;
-  return hasConsent ? <Conversation header={header} /> : <Consent header={header} />;
+  return hasConsent ? <Conversation header={header} {...starterProps} /> : <Consent header={header} />;
 }
 
 export function AssistantScreen(): ReactElement {
   const user = useUser();
   const isAvailable = useServerConfig().data?.hasAssistant ?? true;
-  if (!user) return <GuestAssistant isAvailable={isAvailable} />;
-  return <StudentAssistant key={user.id} isAvailable={isAvailable} hasConsent={user.hasAssistantConsent} />;
+  const [starter, setStarter] = useState<string>();
+  if (!user) return <GuestAssistant isAvailable={isAvailable} onAskStarter={setStarter} />;
+  return (
+    <StudentAssistant
+      key={user.id}
+      isAvailable={isAvailable}
+      hasConsent={user.hasAssistantConsent}
+      starter={starter}
+      onChangeStarter={setStarter}
+    />
+  );
 }

@@ -36,3 +36,16 @@ export function buildPoll(changes: Partial<Post> = {}): Post {
     ...changes,
   });
 }
+
+export function buildComment(changes: Partial<Schemas['Comment']> = {}): Schemas['Comment'] {
+  return {
+    id: 'comment-1',
+    postId: 'post-1',
+    authorId: 'user-1',
+    authorName: 'Layla H.',
+    text: 'Thanks',
+    status: 'visible',
+    createdAt: '2027-01-01T00:00:00Z',
+    ...changes,
+  };
+}

@@ -17,12 +17,14 @@ export const CommentRow = memo(function CommentRow({ comment }: { comment: Schem
       <Avatar name={comment.authorName} size={36} />
       <View className="flex-1 gap-0.5 rounded-[20px] bg-surface px-3.5 pb-3">
         <View className="-mb-2 -me-2.5 flex-row items-center gap-2">
-          <Text variant="caption" weight="semibold" numberOfLines={1} className="shrink">
-            {comment.authorName}
-          </Text>
-          <Text variant="caption" tone="muted" className="grow">
-            {age}
-          </Text>
+          <View className="flex-1 flex-row flex-wrap gap-x-2 py-2">
+            <Text variant="caption" weight="semibold" className="shrink">
+              {comment.authorName}
+            </Text>
+            <Text variant="caption" tone="muted">
+              {age}
+            </Text>
+          </View>
           <IconButton
             icon="ellipsis-horizontal"
             variant="plain"

@@ -23,10 +23,8 @@ export function PostHeader({ post, showsUniversity, onDeleted }: PostHeaderProps
     <View className="-me-2.5 flex-row items-center gap-3">
       <Avatar name={post.authorName} />
       <View className="flex-1">
-        <Text variant="label" numberOfLines={1}>
-          {post.authorName}
-        </Text>
-        <Text variant="caption" tone="muted" numberOfLines={1}>
+        <Text variant="label">{post.authorName}</Text>
+        <Text variant="caption" tone="muted">
           {details}
         </Text>
       </View>

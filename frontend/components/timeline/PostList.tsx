@@ -1,17 +1,19 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import type { FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { useIsReadOnly } from '../../hooks/account/useIsReadOnly';
 import { useScrollAnchor } from '../../hooks/timeline/useScrollAnchor';
 import type { PagedQuery } from '../../hooks/usePagedQuery';
 import { runAsStudent } from '../../services/account/access';
 import type { Schemas } from '../../services/api/types';
+import { enterAnimation } from '../../theme/motion';
 import { EmptyState } from '../ui/EmptyState';
 import { FloatingButton } from '../ui/FloatingButton';
 import { PagedList } from '../ui/PagedList';
-import { PostRow } from './PostCard';
+import { PostRow } from './PostRow';
 import { PostsSkeleton } from './PostsSkeleton';
 
 type Post = Schemas['Post'];
@@ -23,10 +25,19 @@ type PostListProps = {
   /** Shown after the last post. */
   footer?: ReactElement;
   showsUniversity?: boolean;
+  /** A post that fades in when the list mounts. */
+  publishedPostId?: string;
 };
 
 /** A paged list of posts, with the button that opens the composer. */
-export function PostList({ query, emptyText, header, footer, showsUniversity = false }: PostListProps): ReactElement {
+export function PostList({
+  query,
+  emptyText,
+  header,
+  footer,
+  showsUniversity = false,
+  publishedPostId,
+}: PostListProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isReadOnly = useIsReadOnly();
@@ -39,6 +50,11 @@ export function PostList({ query, emptyText, header, footer, showsUniversity = f
     isDisabled: isReadOnly,
   };
 
+  function renderPost({ item }: ListRenderItemInfo<Post>): ReactElement {
+    const row = <PostRow post={item} showsUniversity={showsUniversity} />;
+    return item.id === publishedPostId ? <Animated.View entering={enterAnimation}>{row}</Animated.View> : row;
+  }
+
   return (
     <View className="flex-1">
       <PagedList
@@ -46,7 +62,7 @@ export function PostList({ query, emptyText, header, footer, showsUniversity = f
         query={query}
         keyExtractor={(post) => post.id}
         getItemType={(post) => (post.imageUrls.length > 0 ? 'images' : post.type)}
-        renderItem={({ item }) => <PostRow post={item} showsUniversity={showsUniversity} />}
+        renderItem={renderPost}
         ItemSeparatorComponent={PostSeparator}
         ListHeaderComponent={header}
         onScroll={recordScrollAnchor}

@@ -1,16 +1,20 @@
 import type { InfiniteData } from '@tanstack/react-query';
 import { api } from '../api/client';
+import { ignoreNotFound } from '../api/errors';
 import type { Page, Schemas } from '../api/types';
-import { queryClient } from '../queryClient';
+import { applyAcrossFetches, editCachedData } from './cacheEdits';
 import { postKeys } from './postCache';
 import { refreshPost } from './posts';
 
 type Comment = Schemas['Comment'];
 
 function editCachedPages(postId: string, editPage: (page: Page<Comment>) => Comment[]): void {
-  queryClient.setQueryData<InfiniteData<Page<Comment>>>(
-    postKeys.comments(postId),
-    (data) => data && { ...data, pages: data.pages.map((page) => ({ ...page, items: editPage(page) })) },
+  const queryKey = postKeys.comments(postId);
+  applyAcrossFetches(queryKey, () =>
+    editCachedData<InfiniteData<Page<Comment>>>(queryKey, (data) => ({
+      ...data,
+      pages: data.pages.map((page) => ({ ...page, items: editPage(page) })),
+    })),
   );
   void refreshPost(postId);
 }
@@ -24,6 +28,6 @@ export async function sendComment(postId: string, text: string, idempotencyKey: 
 }
 
 export async function deleteComment(comment: Comment): Promise<void> {
-  await api.delete('/comments/{id}', { path: { id: comment.id } });
+  await api.delete('/comments/{id}', { path: { id: comment.id } }).catch(ignoreNotFound);
   editCachedPages(comment.postId, ({ items }) => items.filter(({ id }) => id !== comment.id));
 }

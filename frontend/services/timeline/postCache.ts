@@ -1,7 +1,7 @@
 import type { InfiniteData, QueryKey } from '@tanstack/react-query';
 import { mergePollState } from '../../utils/timeline/reactions';
 import type { Page, Schemas } from '../api/types';
-import { queryClient } from '../queryClient';
+import { applyAcrossFetches, editCachedData } from './cacheEdits';
 
 type Post = Schemas['Post'];
 type PostPages = InfiniteData<Page<Post>>;
@@ -18,21 +18,6 @@ export const postKeys = {
 
 function findInPages(data: PostPages | undefined, id: string): Post | undefined {
   return data?.pages.flatMap((page) => page.items).find((post) => post.id === id);
-}
-
-/** Changes cached data without making it look fresh. An update that returns undefined changes nothing. */
-function editCachedData<Data>(queryKey: QueryKey, update: (data: Data) => Data | undefined): void {
-  for (const { queryKey: exactKey, state } of queryClient.getQueryCache().findAll({ queryKey })) {
-    if (state.data) queryClient.setQueryData(exactKey, update(state.data as Data), { updatedAt: state.dataUpdatedAt });
-  }
-}
-
-/** Applies an idempotent edit now, and again after each fetch in flight, whose older data would undo it. */
-function applyAcrossFetches(queryKey: QueryKey, applyEdit: () => void): void {
-  applyEdit();
-  for (const query of queryClient.getQueryCache().findAll({ queryKey, fetchStatus: 'fetching' })) {
-    query.promise?.then(applyEdit, () => undefined);
-  }
 }
 
 function editListedPost(id: string, replace: (post: Post) => Post[]): void {

@@ -1,5 +1,5 @@
 import { api } from '../api/client';
-import { hasErrorCode } from '../api/errors';
+import { hasErrorCode, ignoreNotFound } from '../api/errors';
 import type { Schemas } from '../api/types';
 import { queryClient } from '../queryClient';
 import { postKeys, prependPost, removeListedPost, storeListedPost } from './postCache';
@@ -28,7 +28,7 @@ export async function publishPost(body: Schemas['PostRequest'], idempotencyKey: 
 }
 
 export async function deletePost(id: string): Promise<void> {
-  await api.delete('/posts/{id}', { path: { id } });
+  await api.delete('/posts/{id}', { path: { id } }).catch(ignoreNotFound);
   removeListedPost(id);
   queryClient.removeQueries({ queryKey: postKeys.detail(id) });
   void queryClient.invalidateQueries({ queryKey: ['profile'] });

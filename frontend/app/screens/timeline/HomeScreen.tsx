@@ -22,6 +22,7 @@ export function HomeScreen({ route }: StaticScreenProps<{ publishedPostId?: stri
   const [scope, setScope] = useState<(typeof SCOPES)[number]>('university');
   const universityId = scope === 'university' ? ownUniversityId : null;
   const posts = useTimeline(universityId);
+  const publishedPostId = route.params?.publishedPostId;
 
   const listHeader = (
     <View className={`gap-3.5 pt-1 ${hasTwoColumns && !ownUniversityId ? '' : 'pb-3.5'}`}>
@@ -43,7 +44,8 @@ export function HomeScreen({ route }: StaticScreenProps<{ publishedPostId?: stri
     <Screen isWide header={<HomeHeader />} savedAt={posts.dataUpdatedAt}>
       <View className="flex-1 flex-row">
         <PostList
-          key={route.params?.publishedPostId}
+          key={publishedPostId}
+          publishedPostId={publishedPostId}
           query={posts}
           header={listHeader}
           footer={

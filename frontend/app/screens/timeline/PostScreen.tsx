@@ -12,9 +12,11 @@ import { Header } from '../../../components/ui/Header';
 import { PagedList } from '../../../components/ui/PagedList';
 import { isRemoved, QueryFallback } from '../../../components/ui/QueryFallback';
 import { Screen } from '../../../components/ui/Screen';
+import { ScrollScreen } from '../../../components/ui/ScrollScreen';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { RowsSkeleton } from '../../../components/ui/Skeleton';
 import { Text } from '../../../components/ui/Text';
+import { useLiveComments } from '../../../hooks/timeline/useLiveComments';
 import { useComments, usePost } from '../../../hooks/timeline/usePostQueries';
 import type { Schemas } from '../../../services/api/types';
 import { showToast } from '../../../stores/overlays';
@@ -25,17 +27,16 @@ export function PostScreen({ route }: StaticScreenProps<{ id: string }>): ReactE
   const navigation = useNavigation();
   const postQuery = usePost(id);
   const comments = useComments(id);
+  useLiveComments(id);
   const listRef = useRef<FlashListRef<Schemas['Comment']>>(null);
   const post = postQuery.data;
   const header = <Header title={t('timeline.postTitle')} />;
 
   if (!post || isRemoved(postQuery)) {
     return (
-      <Screen header={header}>
-        <View className="px-5 pt-2">
-          <QueryFallback query={postQuery} skeleton={<PostsSkeleton postCount={1} />} />
-        </View>
-      </Screen>
+      <ScrollScreen header={header}>
+        <QueryFallback query={postQuery} skeleton={<PostsSkeleton postCount={1} />} />
+      </ScrollScreen>
     );
   }
 
@@ -46,6 +47,10 @@ export function PostScreen({ route }: StaticScreenProps<{ id: string }>): ReactE
 
   function scrollToComments(): void {
     listRef.current?.scrollToOffset({ offset: listRef.current.getFirstItemOffset(), animated: true });
+  }
+
+  function closeScreen(): void {
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   const isVisible = post.status === 'visible';
@@ -67,7 +72,7 @@ export function PostScreen({ route }: StaticScreenProps<{ id: string }>): ReactE
         empty={<EmptyState icon="chatbubble" title={t('timeline.comments.empty')} message={emptyHint} />}
         ListHeaderComponent={
           <View className="gap-5 pb-3 pt-2">
-            <PostCard post={post} showsUniversity onOpenComments={scrollToComments} onDeleted={navigation.goBack}>
+            <PostCard post={post} showsUniversity onOpenComments={scrollToComments} onDeleted={closeScreen}>
               <Text selectable align="content">
                 {post.text}
               </Text>

@@ -64,7 +64,7 @@ export function ChatHeader({ chat }: { chat: Chat }): ReactElement {
         <View className="flex-row items-center gap-3 ps-1">
           <Avatar name={peer?.displayName ?? ''} />
           <View className="flex-1">
-            <Text variant="label" role="heading" numberOfLines={1}>
+            <Text variant="label" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
               {peer?.displayName ?? t('chat.deletedUser')}
             </Text>
             {peer?.id === chat.sellerId && <SellerRating seller={peer} />}

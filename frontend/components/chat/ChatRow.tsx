@@ -3,15 +3,34 @@ import { useSelector } from '@legendapp/state/react';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatAge, formatCount } from '../../locales/format';
+import { useAge } from '../../hooks/timeline/useAge';
+import { formatCount } from '../../locales/format';
 import type { Schemas } from '../../services/api/types';
 import { outbox$ } from '../../stores/chat/outbox';
 import { useUser } from '../../stores/session';
 import { joinDetails } from '../../utils/text';
 import { Avatar } from '../ui/Avatar';
 import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
+import { Text, type TextProps } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+
+type PrefixedText = { prefix?: string; text: string };
+
+/** The text is its own element, so that it keeps its direction and loses its end, whatever the prefix's script. */
+function PrefixedLine({ prefix, text, ...style }: PrefixedText & Pick<TextProps, 'tone' | 'weight'>): ReactElement {
+  return (
+    <View className="flex-row gap-1">
+      {prefix ? (
+        <Text variant="caption" {...style}>
+          {prefix}
+        </Text>
+      ) : null}
+      <Text variant="caption" align="content" numberOfLines={1} className="shrink" {...style}>
+        {text}
+      </Text>
+    </View>
+  );
+}
 
 export const ChatRow = memo(function ChatRow({ chat }: { chat: Schemas['Chat'] }): ReactElement {
   const { t } = useTranslation();
@@ -19,18 +38,21 @@ export const ChatRow = memo(function ChatRow({ chat }: { chat: Schemas['Chat'] }
   const userId = useUser()?.id;
   const { id, peer, listing, lastMessage, unreadCount } = chat;
   const hasFailure = useSelector(() => outbox$.get().some((message) => message.chatId === id && message.errorCode));
+  const age = useAge(chat.lastMessageAt);
   const name = peer?.displayName ?? t('chat.deletedUser');
-  const subject = joinDetails(t(chat.buyerId === userId ? 'chat.buying' : 'chat.selling'), listing?.title);
+  const role = t(chat.buyerId === userId ? 'chat.buying' : 'chat.selling');
   const isUnread = unreadCount > 0;
 
-  function getPreview(): string {
-    if (hasFailure) return t('chat.states.failed');
-    if (!lastMessage) return t('chat.noMessages');
-    if (lastMessage.status === 'hidden') return t('chat.hiddenMessage');
-    return lastMessage.senderId === userId ? t('chat.ownPreview', { text: lastMessage.text }) : lastMessage.text;
+  function getPreview(): PrefixedText {
+    if (hasFailure) return { text: t('chat.states.failed') };
+    if (!lastMessage) return { text: t('chat.noMessages') };
+    if (lastMessage.status === 'hidden') return { text: t('chat.hiddenMessage') };
+    return { prefix: lastMessage.senderId === userId ? t('chat.ownPrefix') : undefined, text: lastMessage.text };
   }
 
-  const label = [name, subject, getPreview()].join(', ');
+  const preview = getPreview();
+  const spokenPreview = [preview.prefix, preview.text].filter(Boolean).join(' ');
+  const label = [name, joinDetails(role, listing?.title), spokenPreview].join(', ');
   return (
     <Touchable
       aria-label={isUnread ? t('common.labelWithUnread', { label, unreadCount }) : label}
@@ -44,26 +66,22 @@ export const ChatRow = memo(function ChatRow({ chat }: { chat: Schemas['Chat'] }
             {name}
           </Text>
           <Text variant="small" tone={isUnread ? 'link' : 'muted'}>
-            {formatAge(chat.lastMessageAt)}
+            {age}
           </Text>
         </View>
-        <Text variant="caption" tone="link" numberOfLines={1}>
-          {subject}
-        </Text>
+        <PrefixedLine {...(listing ? { prefix: `${role} ·`, text: listing.title } : { text: role })} tone="link" />
         <View className="flex-row items-center gap-2">
           {hasFailure && <Icon name="alert-circle" size={16} tone="danger" />}
-          <Text
-            variant="caption"
-            tone={isUnread ? 'foreground' : 'muted'}
-            weight={isUnread ? 'semibold' : 'regular'}
-            numberOfLines={1}
-            className="flex-1"
-          >
-            {getPreview()}
-          </Text>
+          <View className="flex-1">
+            <PrefixedLine
+              {...preview}
+              tone={isUnread ? 'foreground' : 'muted'}
+              weight={isUnread ? 'semibold' : 'regular'}
+            />
+          </View>
           {isUnread && (
             <View className="min-w-5 rounded-full bg-accent px-1.5 py-px">
-              <Text variant="small" weight="bold" tone="onAccent" align="center">
+              <Text variant="small" weight="bold" tone="onAccent" align="center" maxFontSizeMultiplier={1.2}>
                 {formatCount(unreadCount)}
               </Text>
             </View>

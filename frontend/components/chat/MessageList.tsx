@@ -1,10 +1,13 @@
 import { type ReactElement, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, ScrollView } from 'react-native';
+import Animated from 'react-native-reanimated';
 import type { LiveThread } from '../../hooks/chat/useThread';
+import { useInsertedKeys } from '../../hooks/useInsertedKeys';
 import type { Schemas } from '../../services/api/types';
 import { useUnsentMessages } from '../../stores/chat/outbox';
 import { useUser } from '../../stores/session';
+import { insertionAnimation } from '../../theme/motion';
 import { useTheme } from '../../theme/ThemeProvider';
 import { buildMessageRows, type MessageRow } from '../../utils/chat/rows';
 import { Button } from '../ui/Button';
@@ -43,6 +46,7 @@ export function MessageList({ chat, messages, thread }: MessageListProps): React
     () => buildMessageRows(messages, unsent, { viewerId, peerReadSequence }).reverse(),
     [messages, unsent, viewerId, peerReadSequence],
   );
+  const insertedKeys = useInsertedKeys(rows.map((row) => row.listKey));
 
   const newestUnsentId = unsent.at(-1)?.clientMessageId;
   useEffect(() => {
@@ -67,7 +71,11 @@ export function MessageList({ chat, messages, thread }: MessageListProps): React
       inverted
       data={rows}
       keyExtractor={(row) => row.listKey}
-      renderItem={({ item }) => <MessageBubble {...item} peer={peer} />}
+      renderItem={({ item }) => (
+        <Animated.View style={insertedKeys.includes(item.listKey) && insertionAnimation}>
+          <MessageBubble {...item} peer={peer} />
+        </Animated.View>
+      )}
       initialNumToRender={20}
       onEndReached={thread.olderStatus === 'error' ? undefined : thread.loadOlder}
       onEndReachedThreshold={0.5}

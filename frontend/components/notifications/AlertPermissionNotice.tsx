@@ -1,6 +1,7 @@
+import { openSettings } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 import { requestAlertPermission, useAlertPermission } from '../../hooks/notifications/useAlertPermission';
 import { showError } from '../../services/api/errors';
 import { useUser } from '../../stores/session';
@@ -25,7 +26,7 @@ export function AlertPermissionNotice(): ReactElement | null {
         <Button
           variant="link"
           label={t(isAskable ? 'notifications.allowAlerts' : 'notifications.openSettings')}
-          onPress={() => (isAskable ? requestAlertPermission() : Linking.openSettings()).catch(showError)}
+          onPress={() => (isAskable ? requestAlertPermission() : openSettings()).catch(showError)}
         />
       </Notice>
     </View>

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { markTargetRead } from '../../hooks/notifications/useNotifications';
-import { formatAge } from '../../locales/format';
+import { useAge } from '../../hooks/timeline/useAge';
 import type { Schemas } from '../../services/api/types';
 import { describeNotification } from '../../services/notifications/describeNotification';
 import { openTarget } from '../../services/notifications/targets';
@@ -50,7 +50,7 @@ export const NotificationRow = memo(function NotificationRow({ notification }: R
   const { t } = useTranslation();
   const { excerpt, isRead, createdAt, targetId } = notification;
   const title = describeNotification(notification);
-  const age = formatAge(createdAt);
+  const age = useAge(createdAt);
 
   function openNotification(): void {
     openTarget(notification);

@@ -3,9 +3,9 @@ import { api } from '../../services/api/client';
 import type { Schemas } from '../../services/api/types';
 import { refreshChats, storeChat } from '../../services/chat/cache';
 import { chatKeys } from '../../services/chat/keys';
-import { queryClient } from '../../services/queryClient';
-import { startFromCachedLists } from '../../services/queryLookup';
 import { listingKeys } from '../../services/market/keys';
+import { startFromCachedLists } from '../../services/queryLookup';
+import { refreshQueries } from '../../services/queryRefresh';
 import { useUser } from '../../stores/session';
 import { type PagedQuery, usePagedQuery } from '../usePagedQuery';
 
@@ -49,7 +49,7 @@ export function useRateSeller(id: string): UseMutationResult<Chat, Error, number
     mutationFn: (rating) => api.post('/chats/{id}/rating', { path: { id }, body: { rating } }),
     onSuccess: (chat) => {
       storeChat(chat);
-      void queryClient.invalidateQueries({ queryKey: listingKeys.lists });
+      refreshQueries(listingKeys.lists);
     },
     onError: refreshChats,
   });

@@ -23,10 +23,10 @@ async function saveDeviceToken(): Promise<void> {
 function useServerEvents(): void {
   useSocketEvent<Schemas['Notification']>('notification:new', ({ targetId }) => {
     if (targetId === getVisibleTargetId()) markTargetRead(targetId);
-    else void refetchNotifications();
+    else refetchNotifications();
   });
   useSocketEvent<Schemas['NotificationFilter']>('notification:read', ({ id, targetId }) => {
-    void refetchNotifications();
+    refetchNotifications();
     if (!id) getDevice().notifier.dismissAlerts(targetId).catch(ignoreFailure);
   });
   useSocketEvent('push:alert', () => checkForAlerts().catch(ignoreFailure));
@@ -34,7 +34,7 @@ function useServerEvents(): void {
   useSocketEvent(RESYNC_EVENT, () => {
     const targetId = getVisibleTargetId();
     if (targetId) markTargetRead(targetId);
-    else void refetchNotifications();
+    else refetchNotifications();
     checkForAlerts().catch(ignoreFailure);
   });
 }

@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { api } from '../../services/api/client';
 import type { Schemas } from '../../services/api/types';
-import { queryClient } from '../../services/queryClient';
+import { refreshQueries } from '../../services/queryRefresh';
 import { useUser } from '../../stores/session';
 import { type PagedQuery, updatePagedItems, usePagedQuery } from '../usePagedQuery';
 
@@ -28,8 +28,8 @@ export function useUnreadNotificationCount(): UseQueryResult<number> {
   });
 }
 
-export function refetchNotifications(): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: ['notifications'] });
+export function refetchNotifications(): void {
+  refreshQueries(['notifications']);
 }
 
 /** Marks the matching notifications read: in the list at once, then on the server. */
@@ -42,7 +42,7 @@ export async function markNotificationsRead(filter: Schemas['NotificationFilter'
   try {
     await api.post('/notifications/read', { body: filter });
   } finally {
-    void refetchNotifications();
+    refetchNotifications();
   }
 }
 

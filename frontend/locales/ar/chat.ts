@@ -9,7 +9,7 @@ export const chat = {
   listingRemoved: 'لم يعد هذا الإعلان متاحًا',
   noMessages: 'لا رسائل بعد',
   startHint: 'ألقِ التحية واسأل عن الكتاب واتفقا على مكان اللقاء.',
-  ownPreview: 'أنت: \u2068{{text}}\u2069',
+  ownPrefix: 'أنت:',
   placeholder: 'رسالة',
   showOlder: 'عرض الرسائل الأقدم',
   today: 'اليوم',

@@ -9,7 +9,7 @@ export const chat = {
   listingRemoved: 'This listing is no longer available',
   noMessages: 'No messages yet',
   startHint: 'Say hello, ask about the book, and agree on where to meet.',
-  ownPreview: 'You: \u2068{{text}}\u2069',
+  ownPrefix: 'You:',
   placeholder: 'Message',
   showOlder: 'Show older messages',
   today: 'Today',

@@ -1,6 +1,7 @@
 import { mergeMessages, type Thread } from '../../utils/chat/thread';
 import type { Schemas } from '../api/types';
 import { queryClient } from '../queryClient';
+import { refreshQueries } from '../queryRefresh';
 import { chatKeys } from './keys';
 
 /** Adds messages to the chat's thread, if that is cached. */
@@ -29,10 +30,10 @@ export function storeChat(chat: Schemas['Chat']): void {
 
 /** Refetches the last messages and the unread counts. */
 export function refreshChatLists(): void {
-  void queryClient.invalidateQueries({ queryKey: chatKeys.lists });
-  void queryClient.invalidateQueries({ queryKey: chatKeys.unreadCount });
+  refreshQueries(chatKeys.lists);
+  refreshQueries(chatKeys.unreadCount);
 }
 
 export function refreshChats(): void {
-  void queryClient.invalidateQueries({ queryKey: chatKeys.all });
+  refreshQueries(chatKeys.all);
 }

@@ -5,6 +5,7 @@ import { outbox$ } from '../../../stores/chat/outbox';
 import { emitServerEvent, getSocket } from '../../../tests/fakeSocket';
 import { buildChat, buildMessage } from '../../../tests/marketData';
 import { buildUser, closeApp, getSentBodies, renderApp, server } from '../../../tests/renderApp';
+import { recordRenderedTexts } from '../../../tests/renderedTexts';
 
 const MESSAGES_PATH = '/chats/chat-1/messages';
 
@@ -49,6 +50,16 @@ test('a message goes from sending to sent to read, and is shown once', async () 
 
   expect(await screen.findByText(/· Read/)).toBeOnTheScreen();
   expect(screen.getAllByText('Hello')).toHaveLength(1);
+});
+
+test('a keystroke re-renders no message', async () => {
+  await openChat();
+  const listRenderedTexts = recordRenderedTexts();
+
+  fireEvent.changeText(screen.getByLabelText('Message'), 'H');
+
+  await screen.findByDisplayValue('H');
+  expect(listRenderedTexts()).not.toContain('Message 1');
 });
 
 test('a rejected message is retried under the same clientMessageId', async () => {

@@ -1,5 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { ChatComposer } from '../../../components/chat/ChatComposer';
 import { ChatHeader } from '../../../components/chat/ChatHeader';
 import { MessageList } from '../../../components/chat/MessageList';
@@ -12,12 +13,14 @@ import { useReadReceipt } from '../../../hooks/chat/useReadReceipt';
 import { useThread } from '../../../hooks/chat/useThread';
 
 const skeleton = (
-  <Skeleton className="gap-3 p-5">
-    <SkeletonBlock className="h-11 w-3/5 self-end rounded-[20px]" />
-    <SkeletonBlock className="h-16 w-4/6 rounded-[20px]" />
-    <SkeletonBlock className="h-11 w-2/5 self-end rounded-[20px]" />
-    <SkeletonBlock className="h-11 w-1/2 rounded-[20px]" />
-  </Skeleton>
+  <View className="flex-1 justify-end">
+    <Skeleton className="gap-3 p-5">
+      <SkeletonBlock className="h-11 w-3/5 self-end rounded-[20px]" />
+      <SkeletonBlock className="h-16 w-4/6 rounded-[20px]" />
+      <SkeletonBlock className="h-11 w-2/5 self-end rounded-[20px]" />
+      <SkeletonBlock className="h-11 w-1/2 rounded-[20px]" />
+    </Skeleton>
+  </View>
 );
 
 export function ChatScreen({ route: { params } }: StaticScreenProps<{ id: string }>): ReactElement {

@@ -1,8 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { fakeNotifier } from '../../../dev/fakes/notifier';
+import { createDeferredReply } from '../../../tests/deferredReply';
+import { emitServerEvent } from '../../../tests/fakeSocket';
 import { buildNotification, mockNotifications } from '../../../tests/notifications';
-import { buildUser, getCurrentRoute, getSentBodies, renderApp } from '../../../tests/renderApp';
+import { buildUser, getCurrentRoute, getSentBodies, renderApp, server } from '../../../tests/renderApp';
 
 const user = buildUser();
 
@@ -45,4 +47,16 @@ test("a blocked permission offers the system's settings", async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'Open settings' }));
 
   expect(openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('a notification that arrives during the first load is shown', async () => {
+  const firstLoad = createDeferredReply();
+  server.onGet('/notifications').reply(firstLoad.reply);
+  await renderApp('Notifications', { user });
+  mockNotifications([buildNotification()]);
+  emitServerEvent('notification:new', buildNotification());
+
+  firstLoad.send([200, { items: [], nextPage: null }]);
+
+  expect(await screen.findByText('Is it available?')).toBeOnTheScreen();
 });

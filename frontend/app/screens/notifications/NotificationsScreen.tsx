@@ -7,6 +7,7 @@ import { Header } from '../../../components/ui/Header';
 import { IconButton } from '../../../components/ui/IconButton';
 import { PagedList } from '../../../components/ui/PagedList';
 import { Screen } from '../../../components/ui/Screen';
+import { ScrollScreen } from '../../../components/ui/ScrollScreen';
 import { markNotificationsRead, useNotifications } from '../../../hooks/notifications/useNotifications';
 import { openSignIn } from '../../../services/account/access';
 import { showError } from '../../../services/api/errors';
@@ -20,6 +21,20 @@ export function NotificationsScreen(): ReactElement {
   const isOffline = useIsOffline();
   const query = useNotifications();
 
+  if (!user) {
+    return (
+      <ScrollScreen header={<Header title={t('notifications.title')} />}>
+        {' '}
+        <EmptyState
+          icon="notifications"
+          title={t('common.signInTitle')}
+          message={t('notifications.emptyMessage')}
+          action={{ label: t('common.signIn'), onPress: () => openSignIn(() => undefined) }}
+        />
+      </ScrollScreen>
+    );
+  }
+
   const markAllButton = query.data?.some(({ isRead }) => !isRead) && (
     <IconButton
       icon="checkmark-done"
@@ -30,29 +45,20 @@ export function NotificationsScreen(): ReactElement {
   );
   return (
     <Screen header={<Header title={t('notifications.title')} actions={markAllButton} />} savedAt={query.dataUpdatedAt}>
-      {user ? (
-        <PagedList
-          query={query}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <NotificationRow notification={item} />}
-          ListHeaderComponent={AlertPermissionNotice}
-          empty={
-            <EmptyState
-              icon="notifications"
-              title={t('notifications.emptyTitle')}
-              message={t('notifications.emptyMessage')}
-              action={{ label: t('notifications.openHome'), onPress: resetToHome }}
-            />
-          }
-        />
-      ) : (
-        <EmptyState
-          icon="notifications"
-          title={t('common.signInTitle')}
-          message={t('notifications.emptyMessage')}
-          action={{ label: t('common.signIn'), onPress: () => openSignIn(() => undefined) }}
-        />
-      )}
+      <PagedList
+        query={query}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <NotificationRow notification={item} />}
+        ListHeaderComponent={AlertPermissionNotice}
+        empty={
+          <EmptyState
+            icon="notifications"
+            title={t('notifications.emptyTitle')}
+            message={t('notifications.emptyMessage')}
+            action={{ label: t('notifications.openHome'), onPress: resetToHome }}
+          />
+        }
+      />
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"encoding/json"
 	"net/http"
+	"regexp"
 	"slices"
 	"testing"
 
@@ -67,6 +68,18 @@ func TestFullPageOfEachListRunsAsManyStatementsAsAShortPage(t *testing.T) {
 	}
 }
 
+var placeholderList = regexp.MustCompile(`\$\d+(,\$\d+)*`)
+
+// listSortedSQL returns equal texts for statements that differ only in the length of an IN list.
+func listSortedSQL(statements []statement) []string {
+	texts := make([]string, len(statements))
+	for index, recorded := range statements {
+		texts[index] = placeholderList.ReplaceAllString(recorded.sql, "?")
+	}
+	slices.Sort(texts)
+	return texts
+}
+
 // This covers the filters and the sorts: a statement per item shows as repeated SQL on any page of several items.
 func TestNoListRepeatsAStatementWithAnyParameters(t *testing.T) {
 	server := startDemoServer(t)
@@ -81,7 +94,7 @@ func TestNoListRepeatsAStatementWithAnyParameters(t *testing.T) {
 				var page struct{ Items []any }
 				require.NoError(t, json.Unmarshal(exchange.response.Body, &page))
 				maxItemCount = max(maxItemCount, len(page.Items))
-				statements := slices.Sorted(slices.Values(recorder.takeStatements()))
+				statements := listSortedSQL(recorder.takeStatements())
 				require.LessOrEqual(t, len(statements), maxStatementCount, "%s", exchange.request)
 				if !slices.Contains(stagedSearches, operation.OperationID) {
 					require.Equal(t, slices.Compact(slices.Clone(statements)), statements, "%s", exchange.request)

@@ -2,7 +2,7 @@ package contract_test
 
 import (
 	"errors"
-	"regexp"
+	"slices"
 	"sync"
 	"testing"
 
@@ -12,13 +12,16 @@ import (
 	"zameel/test/testserver"
 )
 
+type statement struct {
+	sql       string
+	arguments []any
+}
+
 // statementRecorder collects the SQL that the server runs through GORM.
 type statementRecorder struct {
 	mutex      sync.Mutex
-	statements []string
+	statements []statement
 }
-
-var placeholderList = regexp.MustCompile(`\$\d+(,\$\d+)*`)
 
 func recordStatements(t *testing.T, server *testserver.Server) *statementRecorder {
 	recorder := &statementRecorder{}
@@ -26,7 +29,7 @@ func recordStatements(t *testing.T, server *testserver.Server) *statementRecorde
 		recorder.mutex.Lock()
 		defer recorder.mutex.Unlock()
 		if !db.DryRun {
-			recorder.statements = append(recorder.statements, placeholderList.ReplaceAllString(db.Statement.SQL.String(), "?"))
+			recorder.statements = append(recorder.statements, statement{db.Statement.SQL.String(), slices.Clone(db.Statement.Vars)})
 		}
 	}
 	callbacks := server.DB.Callback()
@@ -38,7 +41,7 @@ func recordStatements(t *testing.T, server *testserver.Server) *statementRecorde
 	return recorder
 }
 
-func (recorder *statementRecorder) takeStatements() []string {
+func (recorder *statementRecorder) takeStatements() []statement {
 	recorder.mutex.Lock()
 	defer recorder.mutex.Unlock()
 	statements := recorder.statements

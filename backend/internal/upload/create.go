@@ -25,7 +25,7 @@ const (
 	maxUnattachedCount = 200
 )
 
-// decodeSemaphore bounds the memory and the CPU that images take, for the whole process.
+// decodeSemaphore bounds the memory and the CPU that images take, for the whole process. Each uses two cores.
 var decodeSemaphore = make(chan struct{}, max(1, runtime.GOMAXPROCS(0)/2))
 
 // Create validates and stores the part of form that is named "file". A retry with the same

@@ -8,6 +8,7 @@ import (
 
 	"golang.org/x/image/draw"
 	_ "golang.org/x/image/webp" // registers the decoder
+	"golang.org/x/sync/errgroup"
 
 	"zameel/internal/apperror"
 )
@@ -56,13 +57,20 @@ func flattenOnWhite(picture image.Image) image.Image {
 	return canvas
 }
 
-// encodeVariants encodes from pixels alone, which drops all metadata.
+// encodeVariants encodes from pixels alone, which drops all metadata. The two variants take about
+// equally long, so each gets a goroutine.
 func encodeVariants(picture image.Image) (map[Variant][]byte, error) {
-	fullSize, err := encodeJPEG(picture, fullSizeQuality)
-	if err != nil {
-		return nil, err
-	}
-	thumbnail, err := encodeJPEG(scaleToThumbnail(picture), thumbnailQuality)
+	var fullSize, thumbnail []byte
+	var encoders errgroup.Group
+	encoders.Go(func() (err error) {
+		fullSize, err = encodeJPEG(picture, fullSizeQuality)
+		return err
+	})
+	encoders.Go(func() (err error) {
+		thumbnail, err = encodeJPEG(scaleToThumbnail(picture), thumbnailQuality)
+		return err
+	})
+	err := encoders.Wait()
 	return map[Variant][]byte{FullSize: fullSize, Thumbnail: thumbnail}, err
 }
 

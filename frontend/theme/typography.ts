@@ -29,6 +29,8 @@ export function getFontFamily(weight: FontWeight, isArabic: boolean): string {
 }
 
 export const MAX_FONT_SCALE = 2;
+/** The limit for text that is already large, that stays on screen while the content scrolls, or that has a narrow column. */
+export const MAX_COMPACT_FONT_SCALE = 1.4;
 
 export const textVariants = {
   display: { fontSize: 40, lineHeight: 52, weight: 'bold' },

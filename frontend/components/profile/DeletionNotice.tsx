@@ -20,7 +20,6 @@ export function DeletionNotice({ dueAt }: { dueAt: string }): ReactElement {
         label={t('profile.deletion.cancel')}
         onPress={cancellation.mutate}
         isLoading={cancellation.isPending}
-        className="-mb-2"
       />
     </Notice>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { ColorToken } from '../../theme/colors';
+import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -13,10 +14,10 @@ export function FigureRow({ figures }: { figures: Figure[] }): ReactElement {
       {figures.map(({ value, caption, tone, onPress }) => {
         const content = (
           <>
-            <Text variant="figure" tone={tone} align="center" maxFontSizeMultiplier={1.4}>
+            <Text variant="figure" tone={tone} align="center" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
               {value}
             </Text>
-            <Text variant="caption" tone="muted" align="center">
+            <Text variant="caption" tone="muted" align="center" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
               {caption}
             </Text>
           </>

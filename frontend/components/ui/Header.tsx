@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -28,7 +29,13 @@ export function Header({ title, isForm = false, actions, children }: HeaderProps
       <View className="flex-1">
         {children ??
           (title ? (
-            <Text variant="heading" role="heading" align="center" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+            <Text
+              variant="heading"
+              role="heading"
+              align="center"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
               {title}
             </Text>
           ) : null)}
@@ -46,11 +53,11 @@ export function TabHeader({ title, overline, actions }: TabHeaderProps): ReactEl
     <View className="min-h-[68px] flex-row items-center gap-2 px-5 pb-2 pt-3">
       <View className="flex-1">
         {overline ? (
-          <Text tone="muted" className="-mb-1">
+          <Text tone="muted" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} className="-mb-1">
             {overline}
           </Text>
         ) : null}
-        <Text variant="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+        <Text variant="title" role="heading" numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {title}
         </Text>
       </View>

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { formatCount } from '../../locales/format';
-import { MAX_FONT_SCALE, textVariants } from '../../theme/typography';
+import { MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE, textVariants } from '../../theme/typography';
 import { countCharacters } from '../../utils/text';
 import { Field } from './Field';
 import { IconButton } from './IconButton';
@@ -52,6 +52,8 @@ export function MessageInput({
           value={value}
           onChangeText={onChangeText}
           onContentSizeChange={({ nativeEvent }) => setContentHeight(nativeEvent.contentSize.height)}
+          // The placeholder has one line.
+          maxFontSizeMultiplier={value ? MAX_FONT_SCALE : MAX_COMPACT_FONT_SCALE}
           editable={!isDisabled}
           isInvalid={isTooLong}
           boxClassName="flex-1 rounded-3xl"

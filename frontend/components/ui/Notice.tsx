@@ -16,7 +16,8 @@ export function Notice({ icon, message, title, tone = 'link', children }: Notice
         <Text variant="caption" tone={title ? 'muted' : 'foreground'}>
           {message}
         </Text>
-        {children}
+        {/* A link's 44 dp target overlaps the padding. */}
+        {children ? <View className="-mb-2.5 max-w-full items-start">{children}</View> : null}
       </View>
     </View>
   );

@@ -32,7 +32,7 @@ export function PickerField({
         className={`min-h-12 flex-row items-center gap-2.5 rounded-input border bg-surface px-3.5 py-2 ${error ? 'border-danger' : 'border-surface'}`}
       >
         {icon && <Icon name={icon} tone={value ? 'link' : 'muted'} />}
-        <Text tone={value ? 'foreground' : 'muted'} numberOfLines={2} className="flex-1">
+        <Text tone={value ? 'foreground' : 'muted'} className="flex-1">
           {value ?? placeholder}
         </Text>
         <Icon name="chevron-down" size={16} tone="muted" />

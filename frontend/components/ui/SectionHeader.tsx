@@ -6,8 +6,8 @@ type SectionHeaderProps = { title: string; subtitle?: string; action?: ReactNode
 
 export function SectionHeader({ title, subtitle, action }: SectionHeaderProps): ReactElement {
   return (
-    <View className="flex-row items-center gap-3">
-      <View className="flex-1">
+    <View className="flex-row flex-wrap items-center gap-x-3">
+      <View className="min-w-[50%] flex-1">
         <Text variant="heading" role="heading">
           {title}
         </Text>

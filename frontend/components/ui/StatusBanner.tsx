@@ -5,6 +5,7 @@ import { formatAge } from '../../locales/format';
 import { useIsOffline } from '../../stores/network';
 import { useUser } from '../../stores/session';
 import { fills } from '../../theme/colors';
+import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -23,7 +24,13 @@ export function StatusBanner({ savedAt }: { savedAt?: number }): ReactElement | 
       style={{ backgroundColor: isOffline ? fills.yellow : fills.coral }}
     >
       <Icon name={isOffline ? 'cloud-offline' : 'lock-closed'} size={16} tone="onFill" />
-      <Text variant="caption" weight="semibold" tone="onFill" className="shrink">
+      <Text
+        variant="caption"
+        weight="semibold"
+        tone="onFill"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        className="shrink"
+      >
         {isOffline ? offlineText : t('common.suspended')}
       </Text>
     </View>

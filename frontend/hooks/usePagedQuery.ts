@@ -42,13 +42,15 @@ export function usePagedQuery<Item>({
   });
 }
 
-/** Changes the items of every cached list under queryKey. Each list keeps its age, and unchanged items their identity. */
+/** Changes the items of every cached list under queryKey. Each list stays as stale as it was, and unchanged items keep their identity. */
 export function updatePagedItems<Item>(queryKey: QueryKey, update: (items: Item[]) => Item[]): void {
   for (const query of queryClient.getQueryCache().findAll({ queryKey })) {
+    const { dataUpdatedAt, isInvalidated } = query.state;
     queryClient.setQueryData<InfiniteData<Page<Item>>>(
       query.queryKey,
       (data) => data && { ...data, pages: data.pages.map((page) => ({ ...page, items: update(page.items) })) },
-      { updatedAt: query.state.dataUpdatedAt },
+      { updatedAt: dataUpdatedAt },
     );
+    if (isInvalidated) query.invalidate();
   }
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { type CourseForm, useCourseForm } from '../../hooks/gpa/useCourseForm';
 import { deleteWithUndo } from '../../services/gpa/edits';
+import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
 import { formatGpa } from '../../utils/gpa/formatGpa';
 import type { TermSummary } from '../../utils/gpa/summarizeRecord';
 import type { GpaCourse, GpaScale } from '../../utils/gpa/types';
@@ -71,10 +72,16 @@ export function CourseEditor({ term, result, course, scale }: CourseEditorProps)
   );
   const header = (
     <Header isForm actions={deleteButton}>
-      <Text variant="heading" role="heading" align="center" maxFontSizeMultiplier={1.4}>
+      <Text variant="heading" role="heading" align="center" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {t(course ? 'gpa.course.edit' : 'gpa.course.add')}
       </Text>
-      <Text variant="caption" tone="muted" align="center" numberOfLines={1} aria-live="polite">
+      <Text
+        variant="caption"
+        tone="muted"
+        align="center"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        aria-live="polite"
+      >
         {joinDetails(
           term.name,
           courseCount > 0 && t('gpa.courseCount', { count: courseCount }),

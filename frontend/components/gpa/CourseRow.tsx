@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { editGpa } from '../../services/gpa/edits';
 import { isLetterGrade, type UngradedMark } from '../../utils/gpa/scales';
 import { needsRegrading } from '../../utils/gpa/summarizeRecord';
-import type { GpaCourse, GpaScale, GpaTerm } from '../../utils/gpa/types';
+import type { GpaCourse, GpaScale } from '../../utils/gpa/types';
 import { joinDetails } from '../../utils/text';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Toggle } from '../ui/Toggle';
 import { Touchable } from '../ui/Touchable';
-import { formatCredits, getCourseLabel, getGradeLabel } from './labels';
+import { formatCredits, getGradeLabel } from './labels';
 
 const MARK_ICONS: Record<UngradedMark, IconName> = {
   pass: 'checkmark',
@@ -20,14 +20,19 @@ const MARK_ICONS: Record<UngradedMark, IconName> = {
   in_progress: 'hourglass-outline',
 };
 
-type CourseRowProps = { course: GpaCourse; term: GpaTerm; scale: GpaScale; isReplaced: boolean };
+type CourseRowProps = GpaCourse & { termId: string; scale: GpaScale; isReplaced: boolean };
 
-export function CourseRow({ course, term, scale, isReplaced }: CourseRowProps): ReactElement {
+/** Takes the course's fields one by one, because each sync replaces every course object. */
+export const CourseRow = memo(function CourseRow({
+  termId,
+  scale,
+  isReplaced,
+  ...course
+}: CourseRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { grade, included } = course;
-  const reference = { termId: term.id, courseId: course.id };
-  const name = getCourseLabel(course, term);
+  const { name, grade, included } = course;
+  const reference = { termId, courseId: course.id };
   const isExcluded = isLetterGrade(grade) && !included;
   const isOffScale = needsRegrading(course, scale);
   const mutedTone = isExcluded || isReplaced ? 'muted' : 'foreground';
@@ -56,7 +61,7 @@ export function CourseRow({ course, term, scale, isReplaced }: CourseRowProps): 
           )}
         </View>
         <View className="flex-1">
-          <Text tone={mutedTone} numberOfLines={2} style={isExcluded && { textDecorationLine: 'line-through' }}>
+          <Text tone={mutedTone} style={isExcluded && { textDecorationLine: 'line-through' }}>
             {name}
           </Text>
           <Text variant="caption" tone={isOffScale ? 'warning' : 'muted'}>
@@ -73,4 +78,4 @@ export function CourseRow({ course, term, scale, isReplaced }: CourseRowProps): 
       )}
     </View>
   );
-}
+});

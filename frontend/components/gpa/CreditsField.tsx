@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
 import { Field } from '../ui/Field';
 import { Input } from '../ui/Input';
 import { ChoiceTile } from './ChoiceTile';
@@ -32,6 +33,7 @@ export function CreditsField({ value, onChange, error }: CreditsFieldProps): Rea
               onChange(text);
             }}
             selectTextOnFocus
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             keyboardType="decimal-pad"
             isInvalid={Boolean(error)}
             style={{ textAlign: 'center' }}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useGpaState } from '../../hooks/gpa/useGpa';
 import { editGpa } from '../../services/gpa/edits';
+import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
 import { GRADE_POINTS, SCALES } from '../../utils/gpa/scales';
 import type { GpaScale } from '../../utils/gpa/types';
 import { Icon } from '../ui/Icon';
@@ -32,10 +33,16 @@ function ScaleOption({ scale, isSelected, onPress }: ScaleOptionProps): ReactEle
       <View className="flex-row flex-wrap justify-between gap-x-1">
         {entries.map(([grade, points]) => (
           <View key={grade}>
-            <Text variant="small" weight="semibold" align="center">
+            <Text variant="small" weight="semibold" align="center" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
               {grade}
             </Text>
-            <Text variant="small" weight="regular" tone="muted" align="center">
+            <Text
+              variant="small"
+              weight="regular"
+              tone="muted"
+              align="center"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
               {String(points)}
             </Text>
           </View>

@@ -2,6 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGpaState } from '../../hooks/gpa/useGpa';
 import { useUser } from '../../stores/session';
+import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
 import { StatusLabel } from '../ui/StatusLabel';
 
 export function SyncLabel(): ReactElement | null {
@@ -20,5 +21,7 @@ export function SyncLabel(): ReactElement | null {
     return { icon: 'cloud-done-outline', label: t('gpa.sync.done') };
   }
 
-  return loadStatus === 'loaded' ? <StatusLabel {...getLabelProps()} /> : null;
+  return loadStatus === 'loaded' ? (
+    <StatusLabel {...getLabelProps()} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} />
+  ) : null;
 }

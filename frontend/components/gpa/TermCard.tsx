@@ -13,7 +13,7 @@ import { IconButton } from '../ui/IconButton';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Text } from '../ui/Text';
 import { CourseRow } from './CourseRow';
-import { formatCredits } from './labels';
+import { formatCredits, getCourseLabel } from './labels';
 
 type TermCardProps = TermSummary & { scale: GpaScale; replacedIds: Set<string>; onOpenMenu: () => void };
 
@@ -40,8 +40,9 @@ export function TermCard({ term, result, cumulative, scale, replacedIds, onOpenM
         {term.courses.map((course) => (
           <CourseRow
             key={course.id}
-            course={course}
-            term={term}
+            {...course}
+            name={getCourseLabel(course, term)}
+            termId={term.id}
             scale={scale}
             isReplaced={replacedIds.has(course.id)}
           />

@@ -1,8 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import Animated from 'react-native-reanimated';
 import { useGpa } from '../../hooks/gpa/useGpa';
+import { useInsertedKeys } from '../../hooks/useInsertedKeys';
 import { deleteWithUndo, editGpa } from '../../services/gpa/edits';
 import { type MenuAction, showMenu } from '../../stores/overlays';
+import { insertionAnimation } from '../../theme/motion';
 import type { GpaTerm } from '../../utils/gpa/types';
 import { TermCard } from './TermCard';
 import { TermSheet } from './TermSheet';
@@ -16,6 +19,7 @@ export function TermList(): ReactElement {
   const { t } = useTranslation();
   const { record, summary } = useGpa();
   const [renamedTerm, setRenamedTerm] = useState<GpaTerm>();
+  const insertedIds = useInsertedKeys(summary.terms.map(({ term }) => term.id));
 
   function showTermMenu(term: GpaTerm, index: number): void {
     const [earlier, later] = [summary.terms[index - 1]?.term, summary.terms[index + 1]?.term];
@@ -41,13 +45,14 @@ export function TermList(): ReactElement {
   }
 
   const cards = summary.terms.map((termSummary, index) => (
-    <TermCard
-      key={termSummary.term.id}
-      {...termSummary}
-      scale={record.scale}
-      replacedIds={summary.replacedIds}
-      onOpenMenu={() => showTermMenu(termSummary.term, index)}
-    />
+    <Animated.View key={termSummary.term.id} style={insertedIds.includes(termSummary.term.id) && insertionAnimation}>
+      <TermCard
+        {...termSummary}
+        scale={record.scale}
+        replacedIds={summary.replacedIds}
+        onOpenMenu={() => showTermMenu(termSummary.term, index)}
+      />
+    </Animated.View>
   ));
   return (
     <>

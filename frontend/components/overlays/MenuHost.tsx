@@ -12,9 +12,9 @@ export function MenuHost(): ReactElement | null {
   return (
     <Sheet key={menu.title} title={menu.title} subtitle={menu.subtitle} onClose={() => menu$.set(undefined)}>
       <View>
-        {menu.actions.map((action) => (
+        {menu.actions.map((action, index) => (
           <SettingsRow
-            key={action.label}
+            key={index}
             icon={action.icon}
             label={action.label}
             tone={action.isDestructive ? 'danger' : 'foreground'}

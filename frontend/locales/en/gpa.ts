@@ -76,6 +76,8 @@ export const gpa = {
     replaced: 'replaced by retake',
     replaces: 'Replaces an earlier attempt',
     replacesHint: 'From this term on, only this grade counts in your cumulative GPA.',
+    replacesStartingHint:
+      'Retaking a course that is part of your starting GPA? Change your starting GPA to the one from before that course, and add the terms since. Then choose the attempt here.',
     notRetake: 'Not a retake',
     removed: 'This course or its term was deleted.',
   },
@@ -109,6 +111,7 @@ export const gpa = {
   rejection: {
     title_one: "{{count}} edit couldn't be synced",
     title_other: "{{count}} edits couldn't be synced",
+    show: 'Show',
     dismiss: 'Dismiss',
     settings: 'GPA settings',
     invalid_operation: "It has a value that isn't allowed.",
@@ -122,6 +125,11 @@ export const gpa = {
     message:
       "You entered them while signed out. Courses your account already has aren't added twice, and its own scale, starting GPA and target stay.",
     confirm: 'Add to my account',
+    overlapTitle: 'Which terms are in your starting GPA?',
+    overlapMessage:
+      "It is {{gpa}} over {{credits}}. Terms that it covers stay in your list, switched off, so they don't count twice.",
+    overlapNone: 'None of these',
+    overlapThrough: 'Up to and including {{name}}',
     done: 'Grades added to your account',
     tooLarge: 'Together that would be too many terms or courses. Delete some first.',
     discard: 'Discard',

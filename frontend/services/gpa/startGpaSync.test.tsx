@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { getReplicaState } from '../../stores/gpa/replicas';
 import { getAccountId, startSession } from '../../stores/session';
 import { emitServerEvent } from '../../tests/fakeSocket';
 import { getSentEdits, mockGpaApi } from '../../tests/gpa/mockApi';
-import { buildRecord, buildTerm, createId } from '../../tests/gpa/records';
+import { buildCourse, buildRecord, buildTerm, createId } from '../../tests/gpa/records';
 import { buildUser, closeApp, renderApp, server, setOffline } from '../../tests/renderApp';
 import { EMPTY_RECORD } from '../../utils/gpa/record';
 import { signOut } from '../account/profile';
@@ -19,6 +19,11 @@ async function startSignedIn(signedInUser = user) {
 
 function addTerm(termName: string) {
   return act(() => editGpa({ type: 'add_term', termId: createId(), termName }));
+}
+
+async function findImportConfirmation() {
+  const sheet = await screen.findByLabelText("Add this phone's grades to your account?");
+  return within(sheet).getByRole('button', { name: 'Add to my account' });
 }
 
 async function expireSessionWithQueuedEdit() {
@@ -77,7 +82,9 @@ test('an edit that violates the contract is shown, and the rest of its batch is 
 
   setOffline(false);
 
-  expect(await screen.findByText("Invalid: It has a value that isn't allowed.")).toBeOnTheScreen();
+  fireEvent.press(await screen.findByRole('button', { name: "1 edit couldn't be synced, Show" }));
+  expect(screen.getByText('Invalid')).toBeOnTheScreen();
+  expect(screen.getByText("It has a value that isn't allowed.")).toBeOnTheScreen();
   expect((await gpaServer.fetchRecord()).terms.map(({ name }) => name)).toEqual(['Fall', 'Spring']);
 });
 
@@ -118,10 +125,23 @@ test("an accepted import moves the guest's terms to the account", async () => {
   await addTerm('Spring 2027');
   await act(() => startSession('new-token', user));
 
-  fireEvent.press((await screen.findAllByRole('button', { name: 'Add to my account' }))[0]!);
+  fireEvent.press(await findImportConfirmation());
 
   await waitFor(async () => expect((await gpaServer.fetchRecord()).terms).toHaveLength(2));
   expect(getReplicaState('guest').record.terms).toEqual([]);
+});
+
+test("an import does not count a term that the guest's starting GPA covers", async () => {
+  mockGpaApi(buildRecord([buildTerm([buildCourse('C', 10)])]));
+  await renderApp('Gpa');
+  await screen.findByText('On this phone only');
+  await act(() => editGpa({ type: 'update_settings', settings: { starting: { gpa: 3, credits: 20, scale: '4.0' } } }));
+  await act(() => startSession('new-token', user));
+  fireEvent.press(await findImportConfirmation());
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Up to and including Fall 2026' }));
+
+  expect(await screen.findByLabelText('Cumulative 3.00')).toBeOnTheScreen();
 });
 
 test("a suspended account with a queued edit still loads the server's terms", async () => {

@@ -3,7 +3,8 @@ import fc from 'fast-check';
 import { assertConvergence, stepsArbitrary } from '../gpa/twoDeviceSimulation';
 import { createStudent } from './support/accounts';
 import { expect, findText, pressButton, signInWithCode, test } from './support/fixtures';
-import { connectGpaServer, createStudentWithTerms, type TermRow } from './support/gpa';
+import { connectGpaServer, createStudentWithTerms, rejectNextEdit, type TermRow } from './support/gpa';
+import { answerOnlyInParallel, dropNextResponse, stallApi, waitUntilStored } from './support/network';
 
 const FALL_TERM: TermRow = ['Fall 2026', ['Algebra', 3, 'A'], ['Physics', 4, 'B']];
 
@@ -85,6 +86,81 @@ test("a guest's term joins an account that already has terms", async ({ openApp 
   await pressButton(page, 'Add to my account');
 
   await expect(findGauge(await openApp('/gpa', account), '3.60')).toBeVisible();
+});
+
+test('a cold link to the GPA needs one request', async ({ openApp }) => {
+  const page = await openApp('about:blank', await createStudentWithTerms([FALL_TERM]));
+  await answerOnlyInParallel(page, ['/gpa/terms']);
+
+  await page.goto('/gpa');
+
+  await expect(findGauge(page, '3.43')).toBeVisible();
+});
+
+test('the GPA draws from the device while the API is stalled', async ({ openApp }) => {
+  const page = await openApp('/gpa', await createStudentWithTerms([FALL_TERM]));
+  await waitUntilStored(page, 'Physics');
+  await stallApi(page);
+
+  await page.reload();
+
+  await expect(findGauge(page, '3.43')).toBeVisible();
+});
+
+test('a course is saved without waiting for a stalled API', async ({ openApp }) => {
+  const page = await openApp('/gpa', await createStudentWithTerms([FALL_TERM]));
+  await pressButton(page, 'Add course');
+  await stallApi(page);
+  await fillCourse(page, 'Chemistry', '3', 'A');
+
+  await pressButton(page, 'Save');
+
+  await expect(findGauge(page, '3.60')).toBeVisible();
+});
+
+test('a course whose response was lost is counted once', async ({ openApp }) => {
+  const page = await openApp('/gpa', await createStudentWithTerms([FALL_TERM]));
+  await pressButton(page, 'Add course');
+  await dropNextResponse(page, 'PUT', '/gpa/terms');
+  await fillCourse(page, 'Chemistry', '3', 'A');
+
+  await pressButton(page, 'Save');
+
+  await findText(page, 'Synced').waitFor();
+  await expect(findGauge(page, '3.60')).toBeVisible();
+});
+
+test('a rejected edit is in view on a small phone that is scrolled down', async ({ openApp }) => {
+  const account = await createStudentWithTerms([['Spring 2026', ['Calculus', 3, 'B+']], FALL_TERM]);
+  const page = await openApp('/gpa', account);
+  await page.setViewportSize({ width: 320, height: 640 });
+  await rejectNextEdit(page, account);
+
+  await page.getByRole('switch', { name: 'Count Physics' }).click();
+
+  await expect(findText(page, "1 edit couldn't be synced")).toBeInViewport({ ratio: 1 });
+});
+
+test('a retake that is chosen in the dropdown replaces the earlier attempt', async ({ openApp }) => {
+  const firstTerm: TermRow = ['Fall 2026', ['Calculus', 3, 'F'], ['History', 3, 'B']];
+  const page = await openApp('/gpa', await createStudentWithTerms([firstTerm, ['Spring 2027', ['Calculus', 3, 'A']]]));
+  await pressButton(page, /^Calculus · A/);
+
+  await page.getByRole('combobox').click({ position: { x: 8, y: 6 } });
+  await findText(page, 'Calculus · F · Fall 2026').click();
+  await pressButton(page, 'Save');
+
+  await expect(findGauge(page, '3.50')).toBeVisible();
+});
+
+test('a term can be added under reduced motion', async ({ openApp }) => {
+  const page = await openApp('about:blank');
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await page.goto('/gpa');
+
+  await startTerm(page, 'Fall 2026');
+
+  await expect(page.getByRole('heading', { name: 'Add course' })).toBeVisible();
 });
 
 test('random edits, faults and replays on two devices converge on the real server', async () => {

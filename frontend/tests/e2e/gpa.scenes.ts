@@ -1,17 +1,14 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
-import type { GpaGrade } from '../../utils/gpa/types';
-import { type Account, signInAs } from './support/accounts';
+import { createInitialState, serializeState } from '../../stores/gpa/storedState';
+import type { GpaGrade, GpaRecord } from '../../utils/gpa/types';
+import type { Account } from './support/accounts';
 import { pressButton } from './support/fixtures';
-import { connectGpaServer, createStudentWithTerms, sendGpaEdits, type TermRow } from './support/gpa';
+import { createStudentWithTerms, getLatestTermId, rejectNextEdit, type TermRow } from './support/gpa';
 import { defineScenes } from './support/scenes';
 
 const FALL_TERM: TermRow = ['Fall 2026', ['Linear Algebra', 3, 'A-'], ['Physics II', 4, 'B']];
 const GRADES: GpaGrade[] = ['D', 'B', 'A', 'C+', 'A-', 'A'];
-
-async function getTermId(account: Account) {
-  return (await connectGpaServer(account).fetchRecord()).terms.at(-1)?.id ?? '';
-}
 
 function createStudentWithLongRecord() {
   const terms = Array.from({ length: 19 }, (_, index): TermRow => [
@@ -38,17 +35,19 @@ async function clearRecord(page: Page) {
   await page.getByRole('heading').first().waitFor();
 }
 
-/** Edits a course just as another device deletes its term. */
-async function causeRejection(page: Page, t: TFunction) {
-  const token = await page.evaluate(() => localStorage.getItem('dev-session-token'));
-  const account = { ...(await signInAs('layla')), token: token ?? '' };
-  await page.route('**/gpa/terms', async (route) => {
-    if (route.request().method() === 'PUT')
-      await sendGpaEdits(account, [{ type: 'delete_term', termId: await getTermId(account) }]);
-    await route.continue();
-  });
+async function causeRejection(page: Page, t: TFunction, account?: Account) {
+  await rejectNextEdit(page, account!);
   await page.getByRole('switch').first().click();
   await page.getByText(t('gpa.rejection.title', { count: 1 })).waitFor();
+}
+
+/** Restarts with a starting GPA that was entered as a guest. */
+async function addGuestRecord(page: Page, t: TFunction) {
+  const base = { scale: '4.0', terms: [], starting: { gpa: 3.2, credits: 60, scale: '4.0' } } satisfies GpaRecord;
+  const storedText = serializeState({ ...createInitialState('4.0'), base });
+  await page.evaluate((text) => localStorage.setItem('account:guest:gpa:v1', text), storedText);
+  await page.reload();
+  await page.getByRole('button', { name: t('gpa.import.confirm') }).waitFor();
 }
 
 defineScenes('gpa', [
@@ -77,6 +76,25 @@ defineScenes('gpa', [
     prepare: causeRejection,
   },
   {
+    name: 'rejection-details',
+    account: () => createStudentWithTerms([FALL_TERM]),
+    path: '/gpa',
+    prepare: async (page, t, account) => {
+      await causeRejection(page, t, account);
+      await pressButton(page, new RegExp(`${t('gpa.rejection.show')}$`));
+    },
+  },
+  { name: 'import', account: 'layla', path: '/gpa', prepare: addGuestRecord },
+  {
+    name: 'import-overlap',
+    account: 'layla',
+    path: '/gpa',
+    prepare: async (page, t) => {
+      await addGuestRecord(page, t);
+      await pressButton(page, t('gpa.import.confirm'));
+    },
+  },
+  {
     name: 'scales',
     account: 'layla',
     path: '/gpa',
@@ -98,8 +116,17 @@ defineScenes('gpa', [
   {
     name: 'new-course',
     account: 'salma',
-    path: async () => `/gpa/terms/${await getTermId(await signInAs('salma'))}/course`,
+    path: async (account) => `/gpa/terms/${await getLatestTermId(account!)}/course`,
   },
   { name: 'retake', account: 'layla', path: '/gpa', prepare: openRetake },
+  {
+    name: 'retake-options',
+    account: 'layla',
+    path: '/gpa',
+    prepare: async (page) => {
+      await openRetake(page);
+      await page.getByRole('combobox').click();
+    },
+  },
   { name: 'removed-course', path: '/gpa/terms/unknown/course' },
 ]);

@@ -2,7 +2,7 @@ import { toAsciiDigits } from '../text';
 import { isRecordEmpty, removeDeleted } from './record';
 import type { GpaCourse, GpaEdit, GpaRecord, GpaSettingsChange } from './types';
 
-function foldName(name: string): string {
+export function foldName(name: string): string {
   return toAsciiDigits(name).toLowerCase().replace(/\s+/g, '');
 }
 

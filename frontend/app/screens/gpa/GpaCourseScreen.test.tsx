@@ -92,3 +92,11 @@ test('a draft that survived its save does not add the course twice', async () =>
   await screen.findByRole('button', { name: 'Done' });
   expect(screen.getByText(/Fall 2026 · 1 course/)).toBeOnTheScreen();
 });
+
+test('with a starting GPA, the form says how to replace an attempt inside it', async () => {
+  mockGpaApi(buildRecord([term], { starting: { gpa: 2.8, credits: 60, scale: '4.0' } }));
+
+  await renderApp('GpaCourse', { user: buildUser(), params: { termId: term.id } });
+
+  expect(await screen.findByText(/^Retaking a course that is part of your starting GPA/)).toBeOnTheScreen();
+});

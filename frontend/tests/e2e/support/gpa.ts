@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Page } from '@playwright/test';
 import type { GpaServer } from '../../../stores/gpa/GpaReplica';
 import type { GpaEdit, GpaGrade } from '../../../utils/gpa/types';
 import { type Account, callApi, createStudent } from './accounts';
@@ -32,4 +33,18 @@ export async function createStudentWithTerms(terms: TermRow[], laterEdits: GpaEd
   });
   await sendGpaEdits(account, [...edits, ...laterEdits]);
   return account;
+}
+
+export async function getLatestTermId(account: Account) {
+  return (await connectGpaServer(account).fetchRecord()).terms.at(-1)?.id ?? '';
+}
+
+/** Deletes the latest term, as another device would, just before the page's next edit arrives. */
+export function rejectNextEdit(page: Page, account: Account) {
+  return page.route('**/gpa/terms', async (route) => {
+    if (route.request().method() === 'PUT') {
+      await sendGpaEdits(account, [{ type: 'delete_term', termId: await getLatestTermId(account) }]);
+    }
+    await route.continue();
+  });
 }

@@ -16,7 +16,7 @@ export type Scene = {
   /** `loading` and `error` restart with no cache against a stalled or failing API; `offline` disconnects after loading. */
   state?: 'loading' | 'error' | 'offline';
   /** Brings the screen into its state. `t` translates into the language under test. */
-  prepare?: (page: Page, t: TFunction) => Promise<unknown>;
+  prepare?: (page: Page, t: TFunction, account: Account | undefined) => Promise<unknown>;
 };
 
 const ANIMATION_MS = 700;
@@ -36,10 +36,10 @@ async function restartWithBrokenApi(page: Page, state: 'loading' | 'error') {
   await page.getByRole('button').or(page.getByRole('tab')).first().waitFor();
 }
 
-async function enterState(page: Page, scene: Scene, t: TFunction) {
+async function enterState(page: Page, scene: Scene, t: TFunction, account: Account | undefined) {
   if (scene.state === 'loading' || scene.state === 'error') await restartWithBrokenApi(page, scene.state);
   if (scene.state !== 'loading') await waitUntilLoaded(page, t);
-  await scene.prepare?.(page, t);
+  await scene.prepare?.(page, t, account);
   if (scene.state === 'offline') {
     await waitUntilLoaded(page, t);
     await page.context().setOffline(true);
@@ -63,7 +63,7 @@ export function defineScenes(feature: string, scenes: Scene[]) {
     test(`${feature}: ${scene.name}`, async ({ openApp, language, fontScale, sceneCheck }, testInfo) => {
       const account = typeof scene.account === 'string' ? await signInAs(scene.account) : await scene.account?.();
       const page = await openApp(typeof scene.path === 'string' ? scene.path : await scene.path(account), account);
-      await enterState(page, scene, i18n.getFixedT(language));
+      await enterState(page, scene, i18n.getFixedT(language), account);
       if (fontScale !== 1) await applyFontScale(page, fontScale);
       await page.waitForTimeout(ANIMATION_MS);
       if (sceneCheck === 'accessibility') {

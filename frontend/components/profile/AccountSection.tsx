@@ -3,25 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useDataExport } from '../../hooks/profile/useAccountData';
-import { i18n } from '../../locales/i18n';
-import { signOut } from '../../services/account/profile';
-import { hasUnsyncedGpaEdits } from '../../stores/gpa/syncStatus';
-import { askConfirmation } from '../../stores/overlays';
+import { requestSignOut } from '../../services/account/requestSignOut';
 import { useTheme } from '../../theme/ThemeProvider';
 import { SettingsRow } from '../ui/SettingsRow';
 import { SettingsSection } from './SettingsSection';
-
-async function signOutUnlessDeclined(): Promise<void> {
-  const canSignOut =
-    !hasUnsyncedGpaEdits() ||
-    (await askConfirmation({
-      title: i18n.t('profile.unsynced.title'),
-      message: i18n.t('profile.unsynced.message'),
-      confirmLabel: i18n.t('profile.unsynced.confirm'),
-      isDestructive: true,
-    }));
-  if (canSignOut) await signOut();
-}
 
 export function AccountSection({ isDeletionRequested }: { isDeletionRequested: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -38,7 +23,7 @@ export function AccountSection({ isDeletionRequested }: { isDeletionRequested: b
           dataExport.isPending ? <ActivityIndicator color={colors.link} aria-label={t('common.loading')} /> : undefined
         }
       />
-      <SettingsRow icon="log-out" label={t('profile.signOut')} onPress={signOutUnlessDeclined} />
+      <SettingsRow icon="log-out" label={t('profile.signOut')} onPress={requestSignOut} />
       {!isDeletionRequested && (
         <SettingsRow
           icon="trash"

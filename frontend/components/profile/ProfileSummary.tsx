@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { formatCount, getLocalizedName } from '../../locales/format';
 import { runAsStudent } from '../../services/account/access';
 import type { Schemas } from '../../services/api/types';
+import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
 import { countCharacters } from '../../utils/text';
 import { Avatar } from '../ui/Avatar';
 import { Card } from '../ui/Card';
@@ -23,15 +24,27 @@ export function ProfileIdentity({ user }: { user: Schemas['User'] }): ReactEleme
     <View className="flex-row items-center gap-4 pt-3">
       <Avatar name={user.displayName} size={72} />
       <View className="flex-1">
-        <Text variant={isLongName ? 'heading' : 'figure'} role="heading" maxFontSizeMultiplier={1.4}>
+        <Text variant={isLongName ? 'heading' : 'figure'} role="heading" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {user.displayName || t('account.onboardingTitle')}
         </Text>
         <Text variant="caption" tone="muted">
           {user.university ? getLocalizedName(user.university) : user.email}
         </Text>
-        {user.isVerified && <StatusLabel icon="shield-checkmark" tone="success" label={t('common.verifiedStudent')} />}
+        {user.isVerified && (
+          <StatusLabel
+            icon="shield-checkmark"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            tone="success"
+            label={t('common.verifiedStudent')}
+          />
+        )}
         {user.university?.status === 'pending' && (
-          <StatusLabel icon="time" tone="warning" label={t('common.pending')} />
+          <StatusLabel
+            icon="time"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            tone="warning"
+            label={t('common.pending')}
+          />
         )}
       </View>
       <IconButton

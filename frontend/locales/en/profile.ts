@@ -17,8 +17,18 @@ export const profile = {
   export: 'Export my data',
   signOut: 'Sign out',
   unsynced: {
-    title: "Some grades aren't backed up",
-    message: 'Your latest GPA edits are only on this phone. Signing out now deletes them.',
+    grades: {
+      title: "Some grades aren't backed up",
+      message: 'Your latest GPA edits are only on this phone. Signing out now deletes them.',
+    },
+    messages: {
+      title: "Some messages haven't been sent",
+      message: 'They are only on this phone. Signing out now deletes them.',
+    },
+    both: {
+      title: 'Some grades and messages are only on this phone',
+      message: 'Signing out now deletes your latest GPA edits and your unsent messages.',
+    },
     confirm: 'Sign out anyway',
   },
   deletion: {

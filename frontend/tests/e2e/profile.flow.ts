@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 import type { Schemas } from '../../services/api/types';
 import { type Account, callApi, createStudent, signInAs } from './support/accounts';
 import { expect, findText, pressButton, signInWithCode, test } from './support/fixtures';
+import { answerOnlyInParallel, dropNextResponse, stallApi, waitUntilStored } from './support/network';
 
 /** Reviews a new professor, so that the review is the only one on the page. */
 async function reviewNewProfessor(author: Account, text: string) {
@@ -95,4 +96,42 @@ test('switching to Arabic mirrors the layout and survives a restart', async ({ o
   const tabs = page.getByRole('tab');
   const [firstTab, lastTab] = [await tabs.first().boundingBox(), await tabs.last().boundingBox()];
   expect(firstTab?.x).toBeGreaterThan(lastTab?.x ?? Infinity);
+});
+
+const COLD_LINKS = [
+  { path: '/profile', requestPath: '/me/counts', storedText: 'listingCount', buttonName: 'Listings 0' },
+  { path: '/contact', requestPath: '/config', storedText: 'operatorContact', buttonName: 'Copy address' },
+];
+
+for (const { path, requestPath, storedText, buttonName } of COLD_LINKS) {
+  test(`a cold link to ${path} needs one request`, async ({ openApp }) => {
+    const page = await openApp('about:blank', await createStudent());
+    await answerOnlyInParallel(page, [requestPath]);
+
+    await page.goto(path);
+
+    await expect(page.getByRole('button', { name: buttonName })).toBeVisible();
+  });
+
+  test(`${path} draws from the cache while the API is stalled`, async ({ openApp }) => {
+    const page = await openApp(path, await createStudent());
+    await waitUntilStored(page, storedText);
+    await stallApi(page);
+
+    await page.reload();
+
+    await expect(page.getByRole('button', { name: buttonName })).toBeVisible();
+  });
+}
+
+test('a deletion request whose response was lost can be sent again', async ({ openApp }) => {
+  const page = await openApp('/profile', await createStudent());
+  await dropNextResponse(page, 'POST', '/deletion-requests');
+  await pressButton(page, 'Delete my data');
+  await pressButton(page, 'Delete my account and data');
+  await findText(page, /can't reach Zameel/).waitFor();
+
+  await pressButton(page, 'Delete my account and data');
+
+  await expect(findText(page, 'Deletion requested')).toBeVisible();
 });

@@ -13,6 +13,7 @@ import { Skeleton, SkeletonBlock } from '../../../components/ui/Skeleton';
 import { Text } from '../../../components/ui/Text';
 import { useServerConfig } from '../../../hooks/useServerConfig';
 import { showToast } from '../../../stores/overlays';
+import { MAX_COMPACT_FONT_SCALE } from '../../../theme/typography';
 import { getContactUrl } from '../../../utils/profile/contact';
 
 function ContactDetails({ contact }: { contact: string }): ReactElement {
@@ -28,7 +29,7 @@ function ContactDetails({ contact }: { contact: string }): ReactElement {
     <>
       <AccountIntro icon="mail" title={t('profile.contact.headline')} subtitle={t('profile.contact.subtitle')} />
       <Card isAccent>
-        <Text selectable variant="label" align="center" className="py-1">
+        <Text selectable variant="label" align="center" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} className="py-1">
           {contact}
         </Text>
         {/* A phone with no mail app rejects the URL, and gets the address to paste elsewhere. */}

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
+import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
 import type { IconName } from '../ui/Icon';
 import { Illustration } from '../ui/Illustration';
 import { Text } from '../ui/Text';
@@ -11,7 +12,13 @@ export function AccountIntro({ icon, title, subtitle, children }: AccountIntroPr
   return (
     <View className="gap-1 pb-3">
       <Illustration icon={icon} />
-      <Text variant="figure" role="heading" align="center" className="mt-3">
+      <Text
+        variant="figure"
+        role="heading"
+        align="center"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        className="mt-3"
+      >
         {title}
       </Text>
       <Text tone="muted" align="center">

@@ -1,5 +1,6 @@
-import { callApi, createEmail, createStudent } from './support/accounts';
+import { callApi, createAccount, createEmail, createStudent } from './support/accounts';
 import { expect, findText, pressButton, signInWithCode, test } from './support/fixtures';
+import { dropNextResponse } from './support/network';
 import { chooseUniversity } from './support/search';
 
 test('a new user signs in with a code, sets up a profile and lands on Home', async ({ openApp }) => {
@@ -23,4 +24,30 @@ test('a session that the server revokes leads to sign-in, and then back to the s
   await signInWithCode(page, student.user.email);
 
   await expect(page).toHaveURL(/\/terms$/);
+});
+
+test('sign-in can be repeated after the code request lost its response', async ({ openApp }) => {
+  const email = createEmail();
+  const page = await openApp('/sign-in');
+  await dropNextResponse(page, 'POST', '/auth/code');
+  await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
+  await pressButton(page, 'Send me a code');
+  await findText(page, /can't reach Zameel/).waitFor();
+
+  await signInWithCode(page, email);
+
+  await expect(findText(page, 'Set up your profile')).toBeVisible();
+});
+
+test('onboarding keeps its values while the connection drops and returns', async ({ openApp }) => {
+  const page = await openApp('/onboarding', await createAccount());
+  await chooseUniversity(page, 'Palm Coast');
+  await page.getByRole('textbox', { name: 'Display name' }).fill('Dalia');
+  await page.context().setOffline(true);
+  await findText(page, "You're offline").waitFor();
+  await page.context().setOffline(false);
+
+  await pressButton(page, 'Continue');
+
+  await expect(page.getByRole('heading', { name: 'Dalia' })).toBeVisible();
 });

@@ -8,17 +8,26 @@ import { Button } from '../../../components/ui/Button';
 import { Header } from '../../../components/ui/Header';
 import { ScrollScreen } from '../../../components/ui/ScrollScreen';
 import { Text } from '../../../components/ui/Text';
+import { useIsReadOnly } from '../../../hooks/account/useIsReadOnly';
 import { useProfileForm } from '../../../hooks/account/useProfileForm';
 import { leaveAccountScreens } from '../../../services/account/access';
 
 export function OnboardingScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isReadOnly = useIsReadOnly();
   const { form, submit } = useProfileForm(leaveAccountScreens);
   return (
     <ScrollScreen
       header={<Header isForm />}
-      footer={<Button label={t('account.finish')} onPress={submit} isLoading={form.formState.isSubmitting} />}
+      footer={
+        <Button
+          label={t('account.finish')}
+          onPress={submit}
+          isLoading={form.formState.isSubmitting}
+          isDisabled={isReadOnly}
+        />
+      }
     >
       <AccountIntro icon="person" title={t('account.onboardingTitle')} subtitle={t('account.onboardingSubtitle')} />
       <ProfileFields control={form.control} onSubmit={submit} />

@@ -2,18 +2,18 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccountIntro } from '../../../components/account/AccountIntro';
+import { CODE_LENGTH, CodeField } from '../../../components/account/CodeField';
 import { Button } from '../../../components/ui/Button';
 import { Header } from '../../../components/ui/Header';
 import { ScrollScreen } from '../../../components/ui/ScrollScreen';
 import { Text } from '../../../components/ui/Text';
-import { TextField } from '../../../components/ui/TextField';
 import { useCountdown } from '../../../hooks/account/useCountdown';
 import { useSendCode, useVerifyCode } from '../../../hooks/account/useSignIn';
 import { getErrorMessage, showError } from '../../../services/api/errors';
 import { showToast } from '../../../stores/overlays';
+import { MAX_COMPACT_FONT_SCALE } from '../../../theme/typography';
 import { toAsciiDigits } from '../../../utils/text';
 
-const CODE_LENGTH = 6;
 const RESEND_DELAY_MS = 31_000;
 
 export function VerifyCodeScreen({ route }: StaticScreenProps<{ email: string }>): ReactElement {
@@ -58,20 +58,14 @@ export function VerifyCodeScreen({ route }: StaticScreenProps<{ email: string }>
       }
     >
       <AccountIntro icon="mail-open" title={t('account.codeTitle')} subtitle={t('account.codeSubtitle')}>
-        <Text variant="label" align="center">
+        <Text variant="label" align="center" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {email}
         </Text>
       </AccountIntro>
-      <TextField
-        autoFocus
-        label={t('account.code')}
-        hint={t('account.codeHint')}
-        error={verifyCode.error ? getErrorMessage(verifyCode.error) : undefined}
-        value={code}
+      <CodeField
+        code={code}
         onChangeText={changeCode}
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        style={{ fontSize: 26, letterSpacing: 10, textAlign: 'center' }}
+        error={verifyCode.error ? getErrorMessage(verifyCode.error) : undefined}
       />
       <Button
         variant="link"

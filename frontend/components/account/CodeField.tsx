@@ -1,0 +1,56 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { useTheme } from '../../theme/ThemeProvider';
+import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
+import { Field } from '../ui/Field';
+import { Text } from '../ui/Text';
+
+export const CODE_LENGTH = 6;
+
+type CodeFieldProps = { code: string; onChangeText: (text: string) => void; error?: string };
+
+/** One box for each digit, over a single input, so that paste and the keyboard's code suggestion work. */
+export function CodeField({ code, onChangeText, error }: CodeFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors, isDark } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+
+  function getBorderClass(index: number): string {
+    if (error) return 'border-danger';
+    return isFocused && index === code.length ? 'border-link' : 'border-surface';
+  }
+
+  return (
+    <Field label={t('account.code')} hint={t('account.codeHint')} error={error}>
+      <View>
+        <TextInput
+          autoFocus
+          caretHidden
+          aria-label={t('account.code')}
+          value={code}
+          onChangeText={onChangeText}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          selectionColor={colors.background}
+          style={[StyleSheet.absoluteFill, { color: colors.background, outlineWidth: 0, outlineStyle: 'solid' }]}
+        />
+        <View aria-hidden className="flex-row gap-2" style={{ direction: 'ltr', pointerEvents: 'none' }}>
+          {Array.from({ length: CODE_LENGTH }, (_, index) => (
+            <View
+              key={index}
+              className={`min-h-14 flex-1 justify-center rounded-input border bg-surface ${getBorderClass(index)}`}
+            >
+              <Text variant="figure" weight="semibold" align="center" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+                {code[index]}
+              </Text>
+            </View>
+          ))}
+        </View>
+      </View>
+    </Field>
+  );
+}

@@ -3955,7 +3955,9 @@ components:
         targetId:
           $ref: "#/components/schemas/Id"
         scores:
-          $ref: "#/components/schemas/ReviewScores"
+          allOf:
+            - $ref: "#/components/schemas/ReviewScores"
+          x-go-type: json.RawMessage
         score:
           type: number
           format: double

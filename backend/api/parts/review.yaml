@@ -186,7 +186,8 @@ components:
         id: { $ref: '#/components/schemas/Id' }
         targetType: { $ref: '#/components/schemas/EntryType' }
         targetId: { $ref: '#/components/schemas/Id' }
-        scores: { $ref: '#/components/schemas/ReviewScores' }
+        # The server passes the stored JSON through.
+        scores: { allOf: [{ $ref: '#/components/schemas/ReviewScores' }], x-go-type: json.RawMessage }
         score: { type: number, format: double, description: 'The quality, the rating, or the mean of the three university scores.' }
         text: { type: string }
         courseId: { $ref: '#/components/schemas/Id' }

@@ -10,6 +10,7 @@ import (
 	"zameel/api"
 	"zameel/internal/account"
 	"zameel/internal/apperror"
+	"zameel/internal/database"
 	"zameel/internal/model"
 	"zameel/internal/pagetoken"
 )
@@ -63,30 +64,15 @@ func (service *Service) queryPage(ctx context.Context, query *gorm.DB, page *str
 }
 
 func (service *Service) queryListings(ctx context.Context, query *gorm.DB) ([]api.Listing, error) {
-	rows, err := service.DB.WithContext(ctx).Raw(selectListings, query).Rows()
-	if err != nil {
-		return nil, err
-	}
-	defer rows.Close()
-	listings := make([]api.Listing, 0, pagetoken.PageSize+1)
-	for rows.Next() {
-		listing, err := scanListing(rows)
-		if err != nil {
-			return nil, err
-		}
-		listings = append(listings, listing)
-	}
-	return listings, rows.Err()
+	return database.ReadRows(service.DB.WithContext(ctx).Raw(selectListings, query), scanListing)
 }
 
-// scanListing avoids GORM's reflection, the largest CPU cost of a page.
-func scanListing(rows *sql.Rows) (api.Listing, error) {
-	var listing api.Listing
+func scanListing(rows *sql.Rows, listing *api.Listing) error {
 	seller := &listing.Seller
 	err := rows.Scan(&listing.ID, &listing.UniversityID, &listing.Title, &listing.Author, &listing.Isbn, &listing.CourseCode,
-		&listing.CourseID, &listing.Condition, &listing.Price, &listing.Currency, (*model.StringArray)(&listing.PhotoUrls),
-		&listing.Description, &listing.Status, &listing.CreatedAt,
+		&listing.CourseID, (*string)(&listing.Condition), &listing.Price, &listing.Currency, (*model.StringArray)(&listing.PhotoUrls),
+		&listing.Description, (*string)(&listing.Status), &listing.CreatedAt,
 		&seller.ID, &seller.DisplayName, &seller.Rating, &seller.RatingCount, &seller.SaleCount)
 	listing.SellerID = seller.ID
-	return listing, err
+	return err
 }

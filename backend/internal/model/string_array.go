@@ -3,6 +3,7 @@ package model
 import (
 	"database/sql/driver"
 
+	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/lib/pq"
 )
 
@@ -21,6 +22,17 @@ func (array StringArray) Value() (driver.Value, error) {
 	}
 	return pq.StringArray(array).Value()
 }
+
+// Dimensions, Index and IndexType implement pgtype.ArrayGetter. Without them pgx parses the result of Value to encode it again.
+func (array StringArray) Dimensions() []pgtype.ArrayDimension {
+	return []pgtype.ArrayDimension{{Length: int32(len(array)), LowerBound: 1}} //nolint:gosec // PostgreSQL's arrays are shorter.
+}
+
+// Index returns one element.
+func (array StringArray) Index(index int) any { return array[index] }
+
+// IndexType returns a value of the element type.
+func (StringArray) IndexType() any { return "" }
 
 // GormDataType tells GORM that the slice is one column, not an association.
 func (StringArray) GormDataType() string {

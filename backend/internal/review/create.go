@@ -34,30 +34,43 @@ func (service *Service) Create(ctx context.Context, author *model.User, requestI
 	if err := validateFields(review, service.Now()); err != nil {
 		return api.Review{}, err
 	}
-	var stored reviewRow
-	err := service.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+	var stored model.Review
+	var response api.Review
+	err := service.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
 		if err := resolveReferences(tx, author, &review); err != nil {
 			return err
 		}
-		findStored := func() *gorm.DB {
-			return selectRows(tx, author).Where("author_id = ? AND target_id = ?", author.ID, review.TargetID).Find(&stored)
-		}
-		// This lookup precedes that of deleted_reviews, so that a concurrent deletion cannot escape both.
-		if result := findStored(); result.Error != nil || result.RowsAffected > 0 {
-			return result.Error
-		}
-		if err := inheritDeletedReview(tx, &review); err != nil {
+		if stored, err = insertIfAbsent(tx, review); err != nil {
 			return err
 		}
-		if err := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&review).Error; err != nil {
-			return err
-		}
-		return findStored().Error
+		response, err = loadOwnReview(tx, author, stored.ID)
+		return err
 	})
 	if err == nil && (stored.RequestID == nil || *stored.RequestID != requestID) {
-		err = &ExistsError{Review: stored.toResponse(author)}
+		err = &ExistsError{Review: response}
 	}
-	return stored.toResponse(author), err
+	return response, err
+}
+
+// insertIfAbsent returns the ID and the request ID of the author's review of the target, new or not.
+// It locks the row, so that a concurrent deletion waits for the transaction.
+func insertIfAbsent(tx *gorm.DB, review model.Review) (stored model.Review, err error) {
+	findStored := func() *gorm.DB {
+		return tx.Select("id", "request_id").Clauses(clause.Locking{Strength: "KEY SHARE"}).
+			Where("author_id = ? AND target_id = ?", review.AuthorID, review.TargetID).Find(&stored)
+	}
+	// This lookup precedes that of deleted_reviews, so that a concurrent deletion cannot escape both.
+	if result := findStored(); result.Error != nil || result.RowsAffected > 0 {
+		return stored, result.Error
+	}
+	if err := inheritDeletedReview(tx, &review); err != nil {
+		return stored, err
+	}
+	if err := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&review).Error; err != nil {
+		return stored, err
+	}
+	err = findStored().Error
+	return stored, err
 }
 
 // resolveReferences points the review at the surviving target and course, and sets its verified badge.

@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 
 	"zameel/api"
+	"zameel/internal/database"
 	"zameel/internal/model"
 	"zameel/internal/pagetoken"
 )
@@ -21,9 +22,9 @@ type sortKey struct {
 
 var sortKeys = map[api.ReviewSort]sortKey{
 	api.ReviewSortNewest:  {"", func(reviewRow) int { return 0 }},
-	api.ReviewSortHelpful: {"helpful_count", func(row reviewRow) int { return row.HelpfulCount }},
-	api.ReviewSortHighest: {"score_thirds", func(row reviewRow) int { return row.ScoreThirds }},
-	api.ReviewSortLowest:  {"-score_thirds", func(row reviewRow) int { return -row.ScoreThirds }},
+	api.ReviewSortHelpful: {"helpful_count", func(row reviewRow) int { return row.response.HelpfulCount }},
+	api.ReviewSortHighest: {"score_thirds", func(row reviewRow) int { return row.scoreThirds }},
+	api.ReviewSortLowest:  {"-score_thirds", func(row reviewRow) int { return -row.scoreThirds }},
 }
 
 type cursor struct {
@@ -45,7 +46,7 @@ func (service *Service) List(ctx context.Context, viewer *model.User, params api
 	if params.IsVerified != nil && *params.IsVerified {
 		query = query.Where("is_verified")
 	}
-	page, err := service.loadPage(query, viewer, *cmp.Or(params.Sort, new(api.ReviewSortNewest)), params.Page)
+	page, err := service.loadPage(query, *cmp.Or(params.Sort, new(api.ReviewSortNewest)), params.Page)
 	if err == nil && len(page.Items) == 0 {
 		err = RequireVisibleTarget(db, viewer, params.TargetType, params.TargetID)
 	}
@@ -55,35 +56,30 @@ func (service *Service) List(ctx context.Context, viewer *model.User, params api
 // ListOwn returns a page of the author's reviews, newest first, hidden ones included.
 func (service *Service) ListOwn(ctx context.Context, author *model.User, token *string) (api.ReviewPage, error) {
 	query := selectRows(service.DB.WithContext(ctx), author).Where("author_id = ?", author.ID)
-	return service.loadPage(query, author, api.ReviewSortNewest, token)
+	return service.loadPage(query, api.ReviewSortNewest, token)
 }
 
 // FindOwn returns the author's review of an entry, or nil.
 func (service *Service) FindOwn(ctx context.Context, author *model.User, targetID string) (*api.Review, error) {
-	var rows []reviewRow
-	err := selectRows(service.DB.WithContext(ctx), author).Where("author_id = ? AND target_id = ?", author.ID, targetID).Find(&rows).Error
-	if len(rows) == 0 {
-		return nil, err
-	}
-	return new(rows[0].toResponse(author)), err
+	return findOwnReview(service.DB.WithContext(ctx), author, "target_id = ?", targetID)
 }
 
-func (service *Service) loadPage(query *gorm.DB, viewer *model.User, sort api.ReviewSort, token *string) (api.ReviewPage, error) {
+func (service *Service) loadPage(query *gorm.DB, sort api.ReviewSort, token *string) (api.ReviewPage, error) {
 	after, err := pagetoken.Decode[cursor](service.PageTokens, token)
 	if err != nil {
 		return api.ReviewPage{}, err
 	}
 	key := sortKeys[sort]
-	var rows []reviewRow
-	if err := key.orderAfter(query, after).Limit(pagetoken.PageSize + 1).Find(&rows).Error; err != nil {
+	rows, err := database.ReadRows(key.orderAfter(query, after).Limit(pagetoken.PageSize+1), scanReview)
+	if err != nil {
 		return api.ReviewPage{}, err
 	}
 	rows, nextPage, err := pagetoken.Paginate(service.PageTokens, rows, func(row reviewRow) cursor {
-		return cursor{SortValue: key.getValue(row), CreatedAt: row.CreatedAt, ID: row.ID}
+		return cursor{SortValue: key.getValue(row), CreatedAt: row.createdAt, ID: row.response.ID}
 	})
 	page := api.ReviewPage{Items: make([]api.Review, len(rows)), NextPage: nextPage}
 	for index, row := range rows {
-		page.Items[index] = row.toResponse(viewer)
+		page.Items[index] = row.response
 	}
 	return page, err
 }

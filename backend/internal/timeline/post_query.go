@@ -5,13 +5,12 @@ import (
 	"database/sql"
 	"time"
 
-	"github.com/lib/pq"
 	"gorm.io/gorm"
 
 	"zameel/api"
 	"zameel/internal/account"
+	"zameel/internal/database"
 	"zameel/internal/model"
-	"zameel/internal/pagetoken"
 )
 
 // postColumns is in the order that scanPost reads. Both parameters are the viewer's ID.
@@ -38,40 +37,25 @@ func filterReadablePosts(query *gorm.DB, viewer *model.User) *gorm.DB {
 	return account.ExcludeBlockedUsers(query, viewer, "author_id")
 }
 
-// scanPosts reads rows without GORM's reflection, because the timeline is the most requested list.
 func scanPosts(query *gorm.DB, now time.Time) ([]api.Post, error) {
-	rows, err := query.Rows()
-	if err != nil {
-		return nil, err
-	}
-	defer rows.Close()
-	posts := make([]api.Post, 0, pagetoken.PageSize+1)
-	for rows.Next() {
-		post, err := scanPost(rows, now)
-		if err != nil {
-			return nil, err
-		}
-		posts = append(posts, post)
-	}
-	return posts, rows.Err()
+	return database.ReadRows(query, func(rows *sql.Rows, post *api.Post) error { return scanPost(rows, post, now) })
 }
 
-func scanPost(rows *sql.Rows, now time.Time) (api.Post, error) {
-	var post api.Post
+func scanPost(rows *sql.Rows, post *api.Post, now time.Time) error {
 	var poll pollRow
 	var universityName, universityNameAr sql.NullString
 	err := rows.Scan(&post.ID, &post.AuthorID, &post.AuthorName, &post.UniversityID, &universityName, &universityNameAr,
-		&post.Type, &post.Text, &post.Link, (*pq.StringArray)(&post.ImageUrls), &post.LikeCount, &post.CommentCount,
-		&post.Status, &post.CreatedAt, &post.PollClosesAt, &poll.PollOptions, &poll.PollVoteCounts, &poll.PollRevision,
+		(*string)(&post.Type), &post.Text, &post.Link, (*model.StringArray)(&post.ImageUrls), &post.LikeCount, &post.CommentCount,
+		(*string)(&post.Status), &post.CreatedAt, &post.PollClosesAt, &poll.PollOptions, &poll.PollVoteCounts, &poll.PollRevision,
 		&post.VotedOptionIndex, &post.IsLiked)
 	if err != nil {
-		return api.Post{}, err
+		return err
 	}
 	if universityName.Valid {
 		post.University = &api.PostUniversity{Name: universityName.String, NameAr: universityNameAr.String}
 	}
 	if post.PollClosesAt != nil {
-		poll.addToPost(&post, now)
+		poll.addToPost(post, now)
 	}
-	return post, nil
+	return nil
 }

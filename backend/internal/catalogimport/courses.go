@@ -17,6 +17,7 @@ func (importer Importer) ImportCourses(content []byte) (Summary, error) {
 		entryType:       api.EntryTypeCourse,
 		requiredColumns: []string{"university", "code", "title"},
 		updatedColumns:  []string{"code", "title", "status"},
+		getUniversityID: func(course *model.Course) string { return course.UniversityID },
 		planChanges:     planCourses,
 	}, content)
 }

@@ -3,6 +3,7 @@
 package catalogimport
 
 import (
+	"cmp"
 	"maps"
 	"slices"
 	"strings"
@@ -65,8 +66,9 @@ type format[Entry any] struct {
 	requiredColumns []string
 	optionalColumns []string
 	// updatedColumns are the database columns that a row may change in an existing entry.
-	updatedColumns []string
-	planChanges    func(tx *gorm.DB, rows []row, changes *changeSet[Entry]) error
+	updatedColumns  []string
+	getUniversityID func(entry *Entry) string
+	planChanges     func(tx *gorm.DB, rows []row, changes *changeSet[Entry]) error
 }
 
 func importFile[Entry any](importer Importer, fileFormat format[Entry], content []byte) (Summary, error) {
@@ -93,7 +95,11 @@ func importFile[Entry any](importer Importer, fileFormat format[Entry], content 
 func writeEntries[Entry any](tx *gorm.DB, fileFormat format[Entry], entries map[string]*Entry, onProgress func(int, int)) error {
 	upsert := clause.OnConflict{Columns: []clause.Column{{Name: "id"}}, DoUpdates: clause.AssignmentColumns(fileFormat.updatedColumns)}
 	writtenCount := 0
-	for ids := range slices.Chunk(slices.Sorted(maps.Keys(entries)), batchSize) {
+	// The entries of one university share search terms, which the index then writes once for a batch.
+	sortedIDs := slices.SortedFunc(maps.Keys(entries), func(left, right string) int {
+		return cmp.Or(strings.Compare(fileFormat.getUniversityID(entries[left]), fileFormat.getUniversityID(entries[right])), strings.Compare(left, right))
+	})
+	for ids := range slices.Chunk(sortedIDs, batchSize) {
 		batch := make([]*Entry, len(ids))
 		for index, id := range ids {
 			batch[index] = entries[id]

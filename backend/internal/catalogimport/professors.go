@@ -18,6 +18,7 @@ func (importer Importer) ImportProfessors(content []byte) (Summary, error) {
 		requiredColumns: []string{"university", "name", "department"},
 		optionalColumns: []string{"name_ar"},
 		updatedColumns:  []string{"name_ar", "department", "status"},
+		getUniversityID: func(professor *model.Professor) string { return professor.UniversityID },
 		planChanges:     planProfessors,
 	}, content)
 }

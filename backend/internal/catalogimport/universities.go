@@ -18,6 +18,7 @@ func (importer Importer) ImportUniversities(content []byte) (Summary, error) {
 		requiredColumns: []string{"name", "country_code"},
 		optionalColumns: []string{"source_id", "name_ar", "aliases", "city", "lat", "lng", "domains", "website"},
 		updatedColumns:  []string{"name", "name_ar", "aliases", "city", "lat", "lng", "domains", "website", "source_id", "status"},
+		getUniversityID: func(university *model.University) string { return university.ID },
 		planChanges:     planUniversities,
 	}, content)
 }

@@ -2,10 +2,12 @@ package rating
 
 import (
 	"context"
+	"database/sql"
 
 	"gorm.io/gorm"
 
 	"zameel/api"
+	"zameel/internal/database"
 	"zameel/internal/model"
 )
 
@@ -53,14 +55,16 @@ func LoadSummaries(ctx context.Context, db *gorm.DB, ids []string) ([]api.EntryS
 		ORDER BY position`, model.StringArray(ids)))
 }
 
+// scanSummaries reads a query that selects exactly summaryColumns.
 func scanSummaries(query *gorm.DB) ([]api.EntrySummary, error) {
-	var rows []SummaryRow
-	err := query.Scan(&rows).Error
-	summaries := make([]api.EntrySummary, len(rows))
-	for index, row := range rows {
-		summaries[index] = row.toSummary()
-	}
-	return summaries, err
+	return database.ReadRows(query, func(rows *sql.Rows, summary *api.EntrySummary) error {
+		var row SummaryRow
+		err := rows.Scan(&row.ID, &row.Type, &row.Name, &row.NameAr, &row.Code, &row.Department, &row.Status,
+			&row.UniversityID, &row.UniversityName, &row.UniversityNameAr, &row.UniversityStatus, &row.City, &row.CountryCode,
+			&row.ReviewCount, &row.Score, &row.TakeAgainPct)
+		*summary = row.toSummary()
+		return err
+	})
 }
 
 func (row SummaryRow) toSummary() api.EntrySummary {

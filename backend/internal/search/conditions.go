@@ -14,12 +14,12 @@ const (
 	maxSimilarityGap = 0.15
 )
 
-// requireWords returns the condition that a name has, for each required word of the query outside
+// requireWords returns the condition that a name in region has, for each required word of the query outside
 // [omitStart, omitEnd), a term of a segment that includes the word. It returns "" if no name can.
-func (parsed query) requireWords(listTerms func(*segment) []string, omitStart, omitEnd int) string {
+func (parsed query) requireWords(region region, listTerms func(*segment) []string, omitStart, omitEnd int) string {
 	termsByWord := make([][]string, len(parsed.words))
 	for _, segment := range parsed.segments {
-		terms := listTerms(segment)
+		terms := region.qualifyTerms(listTerms(segment))
 		for index := segment.start; index < segment.end; index++ {
 			termsByWord[index] = append(termsByWord[index], terms...)
 		}
@@ -51,7 +51,7 @@ func listLiteralTerms(segment *segment) []string {
 
 // listSimilarTerms also matches the other likely spellings of the segment.
 func listSimilarTerms(segment *segment) []string {
-	terms, words := listLiteralTerms(segment), segment.listSimilarWords()
+	terms, words := listLiteralTerms(segment), segment.similarWords
 	for _, word := range words[:min(len(words), maxSimilarWords)] {
 		if segment.similarities[word] >= segment.similarities[words[0]]-maxSimilarityGap {
 			terms = append(terms, word)

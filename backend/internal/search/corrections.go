@@ -51,7 +51,7 @@ func (parsed query) listCorrectionTerms(omitStart, omitEnd int) []string {
 
 func (segment *segment) extendCorrections(corrections []correction) []correction {
 	var extended []correction
-	words := segment.listSimilarWords()
+	words := segment.similarWords
 	for wordRank, word := range words[:min(len(words), maxCorrectionCount)] {
 		// Both lists are sorted, so a pair whose ranks multiply to more than the limit cannot be among the best.
 		for _, start := range corrections[:min(len(corrections), maxCorrectionCount/(wordRank+1))] {

@@ -58,8 +58,9 @@ func buildDocument(entryType api.EntryType, entry source) document {
 	}
 	slices.Sort(result.words)
 	result.words = slices.Compact(result.words)
-	for _, word := range result.words {
-		result.addWordTerms(word)
+	wordTerms := listWordTerms(result.words)
+	for _, region := range []region{allRegion, getCountryRegion(entry.CountryCode), getUniversityRegion(entry.UniversityID)} {
+		result.terms = append(result.terms, region.qualifyTerms(wordTerms)...)
 	}
 	return result
 }
@@ -87,12 +88,16 @@ func (result *document) addName(name string) {
 	}
 }
 
-func (result *document) addWordTerms(word string) {
-	result.terms = append(result.terms, word)
-	letters := []rune(word)
-	for length := 1; length <= min(len(letters), maxIndexedPrefix); length++ {
-		result.terms = append(result.terms, buildPrefixTerm(string(letters[:length])))
+func listWordTerms(words []string) []string {
+	terms := slices.Clone(words)
+	for _, word := range words {
+		letters := []rune(word)
+		for length := 1; length <= min(len(letters), maxIndexedPrefix); length++ {
+			terms = append(terms, buildPrefixTerm(string(letters[:length])))
+		}
 	}
+	slices.Sort(terms)
+	return slices.Compact(terms)
 }
 
 func joinWords(left, right textnorm.Word) string {

@@ -16,10 +16,7 @@ const (
 // ListLikelyDuplicates returns the entries that have about the name or the code in parameters, best
 // first. They are approved, or pending and suggested by viewer; a nil viewer gets only approved ones.
 func (service *Service) ListLikelyDuplicates(ctx context.Context, viewer *model.User, parameters api.ListLikelyDuplicatesParams) ([]api.EntrySummary, error) {
-	scope := scope{
-		entryType: parameters.Type, countryCode: getValue(parameters.Country),
-		universityID: getValue(parameters.UniversityID), viewerID: viewer.NullableID(),
-	}
+	scope := newScope(viewer, parameters.Type, parameters.Country, parameters.UniversityID)
 	var ranks []rank
 	for _, text := range []*string{parameters.Code, parameters.Name, parameters.NameAr} {
 		matches, err := findMatches(service.DB.WithContext(ctx), getValue(text), scope)

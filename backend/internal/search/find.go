@@ -1,11 +1,13 @@
 package search
 
 import (
+	"database/sql"
 	"slices"
 	"strconv"
 
 	"gorm.io/gorm"
 
+	"zameel/internal/database"
 	"zameel/internal/model"
 )
 
@@ -53,29 +55,21 @@ func listEntries(db *gorm.DB, scope scope) ([]rank, error) {
 func findCandidates(db *gorm.DB, steps []step, preferences model.StringArray, scope scope) ([]candidate, error) {
 	var matches, broadFlags, skipCounts model.StringArray
 	for _, step := range steps {
-		if step.match == "" {
+		match := requireAll(step.match, scope.buildTypeCondition())
+		if step.match == "" || slices.Contains(matches, match) {
 			continue
 		}
-		matches = append(matches, requireAll(step.match, scope.buildFilter()))
+		matches = append(matches, match)
 		broadFlags, skipCounts = append(broadFlags, strconv.FormatBool(step.isBroad)), append(skipCounts, strconv.Itoa(step.skipCount))
 	}
-	rows, err := db.Raw(`
+	query := db.Raw(`
 		SELECT * FROM find_search_candidates(
-			?::text[]::tsquery[], ?::boolean[], ?::int[], ?::text[]::tsquery[], ROW(?::text, ?::uuid, ?::text, ?::text), ?)`,
+			?::text[]::tsquery[], ?::boolean[], ?::int[], ?::text[]::tsquery[],
+			ROW(?::text, ?::text, nullif(?::text, '')::uuid, ?::uuid, nullif(?::text, '')::uuid, ?::text), ?)`,
 		matches, broadFlags, skipCounts, preferences,
-		scope.entryType, scope.viewerID, scope.homeUniversityID, scope.homeCountryCode, maxCandidatesPerStep).Rows()
-	if err != nil {
-		return nil, err
-	}
-	defer rows.Close()
-	// GORM's scanning by reflection would take longer than ranking these rows.
-	var candidates []candidate
-	for rows.Next() {
-		var row candidate
-		if err := rows.Scan(&row.ID, &row.UniversityID, &row.CountryCode, &row.IsRegional, &row.Names, &row.ReviewCount); err != nil {
-			return nil, err
-		}
-		candidates = append(candidates, row)
-	}
-	return candidates, rows.Err()
+		scope.entryType, scope.countryCode, scope.universityID, scope.viewerID, scope.homeUniversityID, scope.homeCountryCode,
+		maxCandidatesPerStep)
+	return database.ReadRows(query, func(rows *sql.Rows, row *candidate) error {
+		return rows.Scan(&row.ID, &row.UniversityID, &row.CountryCode, &row.IsRegional, &row.Names, &row.ReviewCount)
+	})
 }

@@ -114,6 +114,6 @@ func storeWords(tx *gorm.DB, words model.StringArray) error {
 	}
 	return tx.Exec(`
 		INSERT INTO search_words
-		SELECT word, string_to_array(keys, ' ') FROM unnest(?::text[], ?::text[]) AS added (word, keys)
-		WHERE NOT EXISTS (SELECT FROM search_words WHERE search_words.word = added.word)`, words, keys).Error
+		SELECT unnest(array_append(string_to_array(keys, ' '), '')), word FROM unnest(?::text[], ?::text[]) AS added (word, keys)
+		WHERE NOT EXISTS (SELECT FROM search_words WHERE key = '' AND search_words.word = added.word)`, words, keys).Error
 }

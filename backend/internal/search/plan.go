@@ -1,6 +1,7 @@
 package search
 
 import (
+	"cmp"
 	"math"
 	"slices"
 
@@ -30,45 +31,44 @@ type step struct {
 // planListing returns the steps for an empty query.
 func planListing(scope scope) []step {
 	var steps []step
-	if atUniversity := scope.buildUniversityCondition(); atUniversity != "" {
-		steps = append(steps, step{atUniversity, false, neverSkip})
-	}
-	if scope.universityID == "" {
-		steps = append(steps, step{requireAnyTerm(scope.listTypeTerms()), true, neverSkip})
+	for _, region := range scope.listRegions() {
+		steps = append(steps, step{cmp.Or(region.condition, requireAnyTerm(scope.listTypeTerms())), true, neverSkip})
 	}
 	return steps
 }
 
 // planSearch returns the steps from the closest match to the loosest.
 func planSearch(parsed query, scope scope) []step {
-	literal, similar := parsed.requireWords(listLiteralTerms, 0, 0), parsed.requireWords(listSimilarTerms, 0, 0)
-	wordCount, atUniversity := parsed.countRequiredWords(), scope.buildUniversityCondition()
-	steps := []step{{requireAnyTerm([]string{buildLettersTerm(parsed.folded), buildNameTerm(parsed.words)}), false, neverSkip}}
-	if atUniversity != "" && literal != "" {
-		steps = append(steps, step{requireAll(literal, atUniversity), false, neverSkip})
+	regions, wordCount := scope.listRegions(), parsed.countRequiredWords()
+	widest := regions[len(regions)-1]
+	steps := []step{{widest.requireAnyName([]string{buildLettersTerm(parsed.folded), buildNameTerm(parsed.words)}), false, neverSkip}}
+	for _, region := range regions {
+		skipCount := skipAfterPages
+		if region.isUniversity {
+			skipCount = neverSkip
+		}
+		steps = append(steps, step{parsed.requireWords(region, listLiteralTerms, 0, 0), wordCount <= 2, skipCount})
 	}
-	if scope.universityID == "" {
-		steps = append(steps, step{literal, wordCount <= 2, skipAfterPages})
-	}
-	if atUniversity != "" && similar != "" {
-		steps = append(steps, step{requireAll(similar, atUniversity), false, neverSkip})
+	if regions[0].isUniversity {
+		steps = append(steps, step{parsed.requireWords(regions[0], listSimilarTerms, 0, 0), wordCount == 1, neverSkip})
 	}
 	corrections := parsed.listCorrectionTerms(0, 0)
 	bestCount := min(len(corrections), bestCorrectionCount)
 	for _, terms := range [][]string{corrections[:bestCount], corrections[bestCount:]} {
-		if len(terms) > 0 {
-			steps = append(steps, step{requireAnyTerm(terms), false, skipAfterPages})
-		}
+		steps = append(steps, step{widest.requireAnyName(terms), false, skipAfterPages})
 	}
-	if scope.universityID == "" {
-		steps = append(steps, step{similar, wordCount == 1, skipAfterOnePage})
+	for _, region := range regions {
+		if !region.isUniversity {
+			steps = append(steps, step{parsed.requireWords(region, listSimilarTerms, 0, 0), wordCount == 1, skipAfterOnePage})
+		}
 	}
 	return steps
 }
 
 // planPartialSearch returns the steps that find names that lack one word of the query, or all of its middle words.
 func planPartialSearch(parsed query, scope scope) []step {
-	wordCount := parsed.countRequiredWords()
+	regions, wordCount := scope.listRegions(), parsed.countRequiredWords()
+	widest := regions[len(regions)-1]
 	var corrections []string
 	var looseSteps []step
 	// Each word of a two-word query is worth a scan, since either may be the rare one.
@@ -79,8 +79,7 @@ func planPartialSearch(parsed query, scope scope) []step {
 	addOmission := func(start, end int) {
 		terms := parsed.listCorrectionTerms(start, end)
 		corrections = append(corrections, terms[:min(len(terms), bestCorrectionCount)]...)
-		isBroad := wordCount-(end-start) <= 2 && scope.universityID == ""
-		looseSteps = append(looseSteps, step{parsed.requireWords(listSimilarTerms, start, end), isBroad, skipCount})
+		looseSteps = append(looseSteps, step{parsed.requireWords(widest, listSimilarTerms, start, end), wordCount-(end-start) <= 2, skipCount})
 	}
 	for index, isRequired := range parsed.isRequired {
 		if isRequired {
@@ -90,8 +89,5 @@ func planPartialSearch(parsed query, scope scope) []step {
 	if wordCount > 3 {
 		addOmission(slices.Index(parsed.isRequired, true)+1, len(parsed.words)-1)
 	}
-	if len(corrections) == 0 {
-		return looseSteps
-	}
-	return append([]step{{requireAnyTerm(corrections), false, neverSkip}}, looseSteps...)
+	return append([]step{{widest.requireAnyName(corrections), false, neverSkip}}, looseSteps...)
 }

@@ -31,6 +31,8 @@ type segment struct {
 	minSimilarity float64
 	// similarities holds the similarity of each indexed word that was compared with the segment.
 	similarities map[string]float64
+	// similarWords is the result of listSimilarWords.
+	similarWords []string
 	// completions are the indexed words that start with a form longer than maxIndexedPrefix.
 	completions []string
 }
@@ -86,6 +88,9 @@ func (parsed query) expandSegments(db *gorm.DB) error {
 				segment.addWords(row.Form, strings.Fields(row.Words))
 			}
 		}
+	}
+	for _, segment := range parsed.segments {
+		segment.similarWords = segment.listSimilarWords()
 	}
 	return nil
 }

@@ -92,6 +92,23 @@ func TestEachFilterNarrowsTheResults(t *testing.T) {
 	assert.ElementsMatch(t, []string{saudi.ID, professor.ID}, searchIDs(guest, "palm", "universityId="+saudi.ID))
 }
 
+func TestAUniversityOutsideTheCountryFilterHasNoResults(t *testing.T) {
+	server := testserver.New(t)
+	saudi := server.CreateUniversity()
+	server.CreateProfessor(saudi, "Maya Palmer")
+
+	assert.Empty(t, searchIDs(server.NewGuest(), "palmer", "universityId="+saudi.ID, "country=JO"))
+}
+
+func TestAnotherCountryAsFilterExcludesTheOwnUniversity(t *testing.T) {
+	server := testserver.New(t)
+	saudi, jordanian := server.CreateUniversity(), server.CreateUniversity(inJordan)
+	server.CreateProfessor(saudi, "Maya Haddad")
+	expected := server.CreateProfessor(jordanian, "Lina Haddad")
+
+	assert.Equal(t, []string{expected.ID}, searchIDs(server.NewStudent(saudi), "haddad", "country=JO"))
+}
+
 func TestEmptyFiltersAreIgnored(t *testing.T) {
 	server := testserver.New(t)
 	university := server.CreateUniversity()

@@ -2,8 +2,10 @@ package search
 
 import (
 	"cmp"
+	"strings"
 
 	"zameel/api"
+	"zameel/internal/model"
 )
 
 // reviewThresholds matches the SQL function build_review_terms.
@@ -20,27 +22,39 @@ type scope struct {
 	homeCountryCode  string
 }
 
-func (scope scope) buildFilter() string {
-	var conditions []string
-	// Nearly every entry is a professor, so that filter is faster on the row than in the index.
-	if scope.entryType != "" && scope.entryType != api.EntryTypeProfessor {
-		conditions = append(conditions, quoteTerm(buildTypeTerm(scope.entryType)))
+func newScope(viewer *model.User, entryType api.EntryType, countryCode, universityID *string) scope {
+	return scope{
+		entryType: entryType, countryCode: strings.ToUpper(getValue(countryCode)),
+		universityID: getValue(universityID), viewerID: viewer.NullableID(),
 	}
-	if scope.countryCode != "" {
-		conditions = append(conditions, quoteTerm(buildCountryTerm(scope.countryCode)))
-	}
-	if scope.universityID != "" {
-		conditions = append(conditions, quoteTerm(buildUniversityTerm(scope.universityID)))
-	}
-	return requireAll(conditions...)
 }
 
-// buildUniversityCondition matches the entries of the filter's university, or else of the viewer's.
-func (scope scope) buildUniversityCondition() string {
-	if universityID := cmp.Or(scope.universityID, scope.homeUniversityID); universityID != "" {
-		return quoteTerm(buildUniversityTerm(universityID))
+// buildTypeCondition returns "" when the type filter is left to the row.
+func (scope scope) buildTypeCondition() string {
+	// Nearly every entry is a professor, so that filter is faster on the row than in the index.
+	if scope.entryType == "" || scope.entryType == api.EntryTypeProfessor {
+		return ""
 	}
-	return ""
+	return quoteTerm(buildTypeTerm(scope.entryType))
+}
+
+// listRegions returns nested regions that pass the filters, from the one that the ranking favors to the widest.
+func (scope scope) listRegions() []region {
+	if scope.universityID != "" {
+		return []region{getUniversityRegion(scope.universityID)}
+	}
+	var regions []region
+	countryCode := cmp.Or(scope.countryCode, scope.homeCountryCode)
+	if scope.homeUniversityID != "" && countryCode == scope.homeCountryCode {
+		regions = append(regions, getUniversityRegion(scope.homeUniversityID))
+	}
+	if countryCode != "" {
+		regions = append(regions, getCountryRegion(countryCode))
+	}
+	if scope.countryCode == "" {
+		regions = append(regions, allRegion)
+	}
+	return regions
 }
 
 func (scope scope) listTypeTerms() []string {
@@ -53,17 +67,9 @@ func (scope scope) listTypeTerms() []string {
 // listPreferences returns the conditions that choose among the entries of a common match, in the order of the ranking.
 func (scope scope) listPreferences() []string {
 	var preferences []string
-	addByReviewCount := func(country string) {
-		for _, threshold := range reviewThresholds {
-			preferences = append(preferences, requireAll(country, quoteTerm(buildReviewTerm(threshold))))
-		}
+	for _, threshold := range reviewThresholds {
+		preferences = append(preferences, quoteTerm(buildReviewTerm(threshold)))
 	}
-	if scope.homeCountryCode != "" && scope.countryCode == "" {
-		country := quoteTerm(buildCountryTerm(scope.homeCountryCode))
-		addByReviewCount(country)
-		preferences = append(preferences, requireAll(country, quoteTerm(sampleTerm)), country)
-	}
-	addByReviewCount("")
 	if scope.entryType == "" || scope.entryType == api.EntryTypeUniversity {
 		preferences = append(preferences, quoteTerm(regionalTerm))
 	}
@@ -75,5 +81,5 @@ func (scope scope) listPartialPreferences() []string {
 	if scope.homeUniversityID == "" {
 		return nil
 	}
-	return []string{scope.buildUniversityCondition()}
+	return []string{getUniversityRegion(scope.homeUniversityID).condition}
 }

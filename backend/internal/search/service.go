@@ -46,10 +46,7 @@ func (service *Service) SearchEntries(ctx context.Context, viewer *model.User, p
 
 func (service *Service) rankEntries(ctx context.Context, viewer *model.User, parameters api.SearchEntriesParams) ([]rank, error) {
 	db := service.DB.WithContext(ctx)
-	scope := scope{
-		entryType: getValue(parameters.Type), countryCode: getValue(parameters.Country),
-		universityID: getValue(parameters.UniversityID), viewerID: viewer.NullableID(),
-	}
+	scope := newScope(viewer, getValue(parameters.Type), parameters.Country, parameters.UniversityID)
 	if viewer != nil && viewer.UniversityID != nil && scope.universityID == "" {
 		scope.homeUniversityID = *viewer.UniversityID
 		if err := db.Raw("SELECT country_code FROM universities WHERE id = ?", scope.homeUniversityID).Scan(&scope.homeCountryCode).Error; err != nil {

@@ -11,7 +11,7 @@ import (
 )
 
 // An entry is indexed under four kinds of term: words ("harbi"), their first letters ("har*"),
-// hashes of whole names ("=1k9xz2"), and attributes ("#countrySA").
+// hashes of whole names ("=1k9xz2"), and attributes ("#SA"). The first two kinds belong to a region ("#SA/harbi").
 
 // maxIndexedPrefix is the length of the longest prefix term. A longer prefix is expanded through search_words.
 const maxIndexedPrefix = 4
@@ -26,7 +26,7 @@ const (
 
 func buildTypeTerm(entryType api.EntryType) string { return "#" + string(entryType) }
 
-func buildCountryTerm(countryCode string) string { return "#country" + strings.ToUpper(countryCode) }
+func buildCountryTerm(countryCode string) string { return "#" + countryCode }
 
 func buildUniversityTerm(universityID string) string { return "#" + universityID }
 

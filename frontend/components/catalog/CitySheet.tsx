@@ -1,36 +1,23 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { useCitySearch } from '../../hooks/catalog/useCitySearch';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { getCountryName } from '../../locales/countries';
 import { getLocalizedName } from '../../locales/format';
-import { limits } from '../../services/api/limits.gen';
 import type { Schemas } from '../../services/api/types';
 import { joinDetails } from '../../utils/text';
+import { SearchSheet } from '../search/SearchSheet';
+import { UpdatingIndicator } from '../search/UpdatingIndicator';
 import { EmptyState } from '../ui/EmptyState';
 import { QueryFallback } from '../ui/QueryFallback';
-import { SearchField } from '../ui/SearchField';
 import { SettingsRow } from '../ui/SettingsRow';
-import { Sheet } from '../ui/Sheet';
 import { RowsSkeleton } from '../ui/Skeleton';
 
-type CitySheetProps = { homeCountryCode?: string; onChoose: (city: Schemas['City']) => void; onClose: () => void };
+type ChoiceProps = { homeCountryCode?: string; onChoose: (city: Schemas['City']) => void };
+type CitySheetProps = ChoiceProps & { onClose: () => void };
 
-export function CitySheet(props: CitySheetProps): ReactElement {
+export function CitySheet({ homeCountryCode, onChoose, onClose }: CitySheetProps): ReactElement {
   const { t } = useTranslation();
-  return (
-    <Sheet title={t('catalog.city.choose')} onClose={props.onClose}>
-      <CitySearch {...props} />
-    </Sheet>
-  );
-}
-
-function CitySearch({ homeCountryCode, onChoose, onClose }: CitySheetProps): ReactElement {
-  const { t } = useTranslation();
-  const { height } = useWindowDimensions();
-  const [text, setText] = useState('');
-  const query = useCitySearch(useDebouncedValue(text.trim()), homeCountryCode);
 
   function chooseCity(city: Schemas['City']): void {
     Keyboard.dismiss();
@@ -39,14 +26,20 @@ function CitySearch({ homeCountryCode, onChoose, onClose }: CitySheetProps): Rea
   }
 
   return (
-    // A full height keeps the sheet still while the number of results changes.
-    <View style={{ minHeight: height * 0.85 }}>
-      <SearchField
-        placeholder={t('catalog.city.placeholder')}
-        value={text}
-        onChangeText={setText}
-        maxLength={limits.SearchText.maxLength}
-      />
+    <SearchSheet
+      title={t('catalog.city.choose')}
+      placeholder={t('catalog.city.placeholder')}
+      renderResults={(text) => <CityResults text={text} homeCountryCode={homeCountryCode} onChoose={chooseCity} />}
+      onClose={onClose}
+    />
+  );
+}
+
+function CityResults({ text, homeCountryCode, onChoose }: ChoiceProps & { text: string }): ReactElement {
+  const { t } = useTranslation();
+  const query = useCitySearch(text, homeCountryCode);
+  return (
+    <>
       {!query.isEnabled && <EmptyState icon="location" title={t('catalog.city.prompt')} />}
       {query.isEnabled && !query.data && <QueryFallback query={query} skeleton={<RowsSkeleton />} />}
       {query.data?.items.length === 0 && (
@@ -59,9 +52,10 @@ function CitySearch({ homeCountryCode, onChoose, onClose }: CitySheetProps): Rea
           label={getLocalizedName(city)}
           value={joinDetails(city.region, getCountryName(city.countryCode))}
           trailing={null}
-          onPress={() => chooseCity(city)}
+          onPress={() => onChoose(city)}
         />
       ))}
-    </View>
+      <UpdatingIndicator query={query} />
+    </>
   );
 }

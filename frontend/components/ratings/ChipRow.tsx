@@ -9,7 +9,7 @@ export function ChipRow({ children }: PropsWithChildren): ReactElement {
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       className="-mx-5 grow-0"
-      contentContainerClassName="gap-2 px-5"
+      contentContainerClassName="items-center gap-2 px-5"
     >
       {children}
     </ScrollView>

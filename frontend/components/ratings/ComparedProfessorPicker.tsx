@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRanking } from '../../hooks/ratings/useRanking';
 import type { Schemas } from '../../services/api/types';
-import { EntryPickerSheet } from './EntryPickerSheet';
 import { EntryRow } from '../search/EntryRow';
+import { EntryPickerSheet } from './EntryPickerSheet';
 
 type ComparedProfessorPickerProps = {
   /** The search covers this professor's university, and starts with their department. */
@@ -27,7 +27,7 @@ export function ComparedProfessorPicker({
       title={t('ratings.compare.add')}
       type="professor"
       universityId={universityId}
-      suggestions={query.data ?? []}
+      likelyChoices={query.data ?? []}
       excludedIds={excludedIds}
       renderChoice={(entry) => <EntryRow entry={entry} showsUniversity={false} onPress={onPick} />}
       onClose={onClose}

@@ -11,6 +11,9 @@ import { Touchable } from '../ui/Touchable';
 
 type ComparisonHeaderProps = { professors: Schemas['Professor'][]; onRemove: (id: string) => void };
 
+/** The largest font scale at which a long word fits a third of a phone. */
+export const COLUMN_FONT_SCALE = 1.3;
+
 /** The column headings of a comparison. */
 export function ComparisonHeader({ professors, onRemove }: ComparisonHeaderProps): ReactElement {
   const { t } = useTranslation();
@@ -26,10 +29,22 @@ export function ComparisonHeader({ professors, onRemove }: ComparisonHeaderProps
               className="items-center pt-4"
             >
               <Avatar name={name} size={48} />
-              <Text variant="caption" weight="semibold" align="center" className="mt-2 w-full">
+              <Text
+                variant="caption"
+                weight="semibold"
+                align="center"
+                maxFontSizeMultiplier={COLUMN_FONT_SCALE}
+                className="mt-2 w-full"
+              >
                 {name}
               </Text>
-              <Text variant="small" tone="muted" align="center" className="w-full">
+              <Text
+                variant="small"
+                tone="muted"
+                align="center"
+                maxFontSizeMultiplier={COLUMN_FONT_SCALE}
+                className="w-full"
+              >
                 {formatDepartment(professor.department)}
               </Text>
             </Touchable>

@@ -11,6 +11,7 @@ import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
+import { COLUMN_FONT_SCALE } from './ComparisonHeader';
 
 type Professor = Schemas['Professor'];
 type Value = number | null | undefined;
@@ -89,7 +90,7 @@ export function ComparisonTable({
                 {tags.length === 0 && <Text variant="figure">{formatScore(null)}</Text>}
                 {tags.slice(0, SHOWN_TAG_COUNT).map(({ tag }) => (
                   <View key={tag} className="max-w-full rounded-input bg-surface px-2 py-1">
-                    <Text variant="small" align="center">
+                    <Text variant="small" align="center" maxFontSizeMultiplier={COLUMN_FONT_SCALE}>
                       {t(`reviews.tags.${tag}`)}
                     </Text>
                   </View>

@@ -1,4 +1,3 @@
-import { useSelector } from '@legendapp/state/react';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,9 +5,9 @@ import { View } from 'react-native';
 import { useIsReadOnly } from '../../hooks/account/useIsReadOnly';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { buildEntryQuery, type Entry } from '../../services/ratings/entries';
+import { formatShortName } from '../../services/ratings/labels';
 import { openReviewForm } from '../../services/ratings/navigation';
 import { buildReviewsQuery, DEFAULT_REVIEW_FILTERS } from '../../services/reviews/reviews';
-import { isOffline$ } from '../../stores/network';
 import { ReviewList } from '../reviews/ReviewList';
 import { Button } from '../ui/Button';
 import { Header } from '../ui/Header';
@@ -16,6 +15,7 @@ import { isRemoved, QueryFallback } from '../ui/QueryFallback';
 import { Screen } from '../ui/Screen';
 import { ScrollScreen } from '../ui/ScrollScreen';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
+import { Text } from '../ui/Text';
 import { EntryActions } from './EntryActions';
 
 type EntryLayoutProps<Type extends Entry['type']> = {
@@ -29,6 +29,8 @@ type EntryLayoutProps<Type extends Entry['type']> = {
   onRefresh?: () => Promise<unknown>;
 };
 
+const TITLE_HEIGHT = 48;
+
 /** The frame of the three detail screens. It requests the entry and its reviews together. */
 export function EntryLayout<Type extends Entry['type']>({
   type,
@@ -38,10 +40,9 @@ export function EntryLayout<Type extends Entry['type']>({
   onRefresh,
 }: EntryLayoutProps<Type>): ReactElement {
   const [filters, setFilters] = useState(DEFAULT_REVIEW_FILTERS);
+  const [isTitleScrolledAway, setIsTitleScrolledAway] = useState(false);
   const entryQuery = useQuery(buildEntryQuery(type, id));
-  // Offline, the previous filter's items would stay on screen as the result.
-  const keepsPreviousItems = !useSelector(isOffline$);
-  const reviewsQuery = usePagedQuery({ ...buildReviewsQuery(type, id, filters), keepsPreviousItems });
+  const reviewsQuery = usePagedQuery({ ...buildReviewsQuery(type, id, filters), keepsPreviousItems: true });
   const entry = entryQuery.data;
 
   if (!entry || isRemoved(entryQuery)) {
@@ -52,24 +53,30 @@ export function EntryLayout<Type extends Entry['type']>({
       </ScrollScreen>
     );
   }
+  const header = (
+    <Header actions={<EntryActions entry={entry} />}>
+      {isTitleScrolledAway && (
+        <Text variant="caption" weight="semibold" numberOfLines={2} maxFontSizeMultiplier={1.1}>
+          {formatShortName(entry)}
+        </Text>
+      )}
+    </Header>
+  );
   const footer = (
-    <View className="flex-row gap-3">
+    <View className="flex-row flex-wrap gap-3">
       {renderSecondaryAction?.(entry)}
       <RateButton entry={entry} />
     </View>
   );
   return (
-    <Screen
-      header={<Header actions={<EntryActions entry={entry} />} />}
-      footer={footer}
-      savedAt={entryQuery.dataUpdatedAt}
-    >
+    <Screen header={header} footer={footer} savedAt={entryQuery.dataUpdatedAt}>
       <ReviewList
         entry={entry}
         query={reviewsQuery}
         filters={filters}
         onChangeFilters={setFilters}
         summary={renderSummary(entry)}
+        onScroll={({ nativeEvent }) => setIsTitleScrolledAway(nativeEvent.contentOffset.y > TITLE_HEIGHT)}
         onRefresh={() => Promise.all([entryQuery.refetch(), onRefresh?.()])}
       />
     </Screen>
@@ -83,7 +90,7 @@ function RateButton({ entry }: { entry: Entry }): ReactElement {
     <Button
       label={t('ratings.rate')}
       icon="star"
-      className="flex-1"
+      className="grow"
       isDisabled={isReadOnly || entry.status === 'rejected'}
       onPress={() => openReviewForm(entry)}
     />

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { getLocalizedName } from '../../locales/format';
 import type { Schemas } from '../../services/api/types';
 import { openEntry } from '../../services/search/openEntry';
+import { Icon } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -21,19 +22,23 @@ export function EntryTitle({ title, detail, university, status }: EntryTitleProp
   return (
     <View className="gap-3">
       <View>
-        <Text variant="figure" role="heading">
+        <Text variant="figure" role="heading" maxFontSizeMultiplier={1.4}>
           {title}
         </Text>
-        <View className="flex-row flex-wrap items-center gap-x-1.5">
-          {detail ? <Text tone="muted">{detail}</Text> : null}
-          {detail && university ? <Text tone="muted">·</Text> : null}
+        <View className="flex-row flex-wrap items-center gap-x-3">
+          {detail ? (
+            <Text tone="muted" className="shrink">
+              {detail}
+            </Text>
+          ) : null}
           {university && (
             <Touchable
               role="link"
               onPress={() => openEntry({ type: 'university', id: university.id })}
-              className="-my-2.5 max-w-full py-2.5"
+              className="-my-2.5 max-w-full flex-row items-center gap-1.5 py-2.5"
             >
-              <Text weight="semibold" tone="link">
+              <Icon name="school" size={15} tone="link" />
+              <Text weight="semibold" tone="link" className="shrink">
                 {getLocalizedName(university)}
               </Text>
             </Touchable>

@@ -86,15 +86,17 @@ function CoursesCard({ courses }: { courses: Schemas['ProfessorCourse'][] }): Re
           <Touchable
             key={id}
             onPress={() => openEntry({ type: 'course', id })}
-            className="min-h-11 justify-center gap-1"
+            className="min-h-11 justify-center gap-1 py-1"
           >
             <View className="flex-row items-center gap-2">
-              <Text variant="caption" weight="semibold" tone="link" className="shrink">
-                {code}
-              </Text>
-              <Text variant="caption" tone="muted" className="flex-1">
-                {t('ratings.reviewCount', { count: reviewCount })}
-              </Text>
+              <View className="flex-1 flex-row flex-wrap gap-x-2">
+                <Text variant="caption" weight="semibold" tone="link" className="shrink">
+                  {code}
+                </Text>
+                <Text variant="caption" tone="muted">
+                  {t('ratings.reviewCount', { count: reviewCount })}
+                </Text>
+              </View>
               <Text variant="caption" weight="semibold">
                 {formatScore(avgQuality)}
               </Text>

@@ -7,10 +7,11 @@ import { formatCount } from '../../locales/format';
 import type { Schemas } from '../../services/api/types';
 import { openSuggestEntry } from '../../services/catalog/suggest';
 import { joinDetails } from '../../utils/text';
+import { EntryRow } from '../search/EntryRow';
 import { Button } from '../ui/Button';
+import { QueryFallback } from '../ui/QueryFallback';
 import { SectionHeader } from '../ui/SectionHeader';
 import { RowsSkeleton } from '../ui/Skeleton';
-import { EntryRow } from '../search/EntryRow';
 
 type RankingPreviewProps = {
   university: Schemas['University'];
@@ -43,7 +44,9 @@ export function RankingPreview({ university, type, query }: RankingPreviewProps)
         title={joinDetails(title, formatCount(entryCount))}
         action={<Button variant="link" label={t('common.seeAll')} onPress={openList} />}
       />
-      {query.isLoading && <RowsSkeleton rowCount={Math.min(entryCount, PREVIEW_COUNT)} />}
+      {!query.data && (
+        <QueryFallback query={query} skeleton={<RowsSkeleton rowCount={Math.min(entryCount, PREVIEW_COUNT)} />} />
+      )}
       {query.data?.slice(0, PREVIEW_COUNT).map((entry) => (
         <EntryRow key={entry.id} entry={entry} showsUniversity={false} />
       ))}

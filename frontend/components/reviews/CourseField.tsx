@@ -1,17 +1,15 @@
 import { type ReactElement, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import type { ReviewValues } from '../../hooks/reviews/useReviewForm';
 import type { Schemas } from '../../services/api/types';
 import { openSuggestEntry } from '../../services/catalog/suggest';
-import { formatEntryName } from '../../services/ratings/labels';
-import { joinDetails } from '../../utils/text';
+import { formatEntryName, type NamedEntry } from '../../services/ratings/labels';
 import { EntryPickerSheet } from '../ratings/EntryPickerSheet';
-import { Field } from '../ui/Field';
 import { Icon } from '../ui/Icon';
+import { PickerField } from '../ui/PickerField';
 import { SettingsRow } from '../ui/SettingsRow';
-import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
 
 type CourseFieldProps = { control: Control<ReviewValues>; professor: Schemas['Professor'] };
 
@@ -20,11 +18,11 @@ export function CourseField({ control, professor }: CourseFieldProps): ReactElem
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'course' });
   const [isPicking, setIsPicking] = useState(false);
-  const label = t('reviews.form.course');
 
-  function chooseCourse({ id, code = '' }: { id: string; code?: string }): void {
+  function chooseCourse(course: { id: string } & NamedEntry): void {
+    Keyboard.dismiss();
     setIsPicking(false);
-    field.onChange({ id, code });
+    field.onChange({ id: course.id, label: formatEntryName(course) });
   }
 
   function suggestCourse(name: string): void {
@@ -33,23 +31,21 @@ export function CourseField({ control, professor }: CourseFieldProps): ReactElem
   }
 
   return (
-    <Field label={label} error={fieldState.error?.message} className="flex-1">
-      <Touchable
-        aria-label={joinDetails(label, field.value?.code)}
+    <>
+      <PickerField
+        label={t('reviews.form.course')}
+        icon="book-outline"
+        value={field.value?.label}
+        placeholder={t('common.choose')}
+        error={fieldState.error?.message}
         onPress={() => setIsPicking(true)}
-        className={`min-h-12 flex-row items-center gap-2 rounded-input border bg-surface px-3.5 ${fieldState.error ? 'border-danger' : 'border-surface'}`}
-      >
-        <Text tone={field.value ? 'foreground' : 'muted'} numberOfLines={1} className="flex-1">
-          {field.value?.code ?? t('common.choose')}
-        </Text>
-        <Icon name="chevron-down" size={16} tone="muted" />
-      </Touchable>
+      />
       {isPicking && (
         <EntryPickerSheet
           title={t('reviews.form.chooseCourse')}
           type="course"
           universityId={professor.universityId}
-          suggestions={professor.courses}
+          likelyChoices={professor.courses}
           renderChoice={(course) => (
             <SettingsRow
               label={formatEntryName(course)}
@@ -61,6 +57,6 @@ export function CourseField({ control, professor }: CourseFieldProps): ReactElem
           onClose={() => setIsPicking(false)}
         />
       )}
-    </Field>
+    </>
   );
 }

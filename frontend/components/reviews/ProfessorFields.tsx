@@ -39,7 +39,6 @@ export function TermField({ control }: FieldProps): ReactElement {
       value={field.value ?? undefined}
       onChange={field.onChange}
       error={fieldState.error?.message}
-      className="flex-1"
     />
   );
 }

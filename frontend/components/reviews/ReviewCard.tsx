@@ -51,8 +51,8 @@ export const ReviewCard = memo(function ReviewCard({ review, target }: ReviewCar
       {target?.isPending && <StatusLabel icon="time-outline" tone="warning" label={t('common.pending')} />}
       <Text align="content">{review.text}</Text>
       <ReviewFacts review={review} />
-      <View className="-mt-1 flex-row items-center gap-2">
-        <Text variant="caption" tone="muted" className="flex-1">
+      <View className="-mt-1 flex-row flex-wrap items-center justify-end gap-x-2">
+        <Text variant="caption" tone="muted" className="grow">
           {courseAndTerm ? month : ''}
         </Text>
         {review.isMine ? <AuthorActions review={review} /> : <ReaderActions review={review} />}
@@ -86,7 +86,7 @@ function ReviewFacts({ review }: { review: Review }): ReactElement {
   return (
     <View className="flex-row flex-wrap gap-1.5">
       {facts.map((fact) => (
-        <View key={fact} className="rounded-full bg-surface px-2.5 py-1">
+        <View key={fact} className="max-w-full rounded-full bg-surface px-2.5 py-1">
           <Text variant="small">{fact}</Text>
         </View>
       ))}

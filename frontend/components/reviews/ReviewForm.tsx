@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import { useIsReadOnly } from '../../hooks/account/useIsReadOnly';
 import { confirmAndDeleteReview } from '../../hooks/reviews/reviewWrites';
 import { useReviewForm } from '../../hooks/reviews/useReviewForm';
-import { getLocalizedName } from '../../locales/format';
 import { limits } from '../../services/api/limits.gen';
 import type { Schemas } from '../../services/api/types';
 import type { Entry } from '../../services/ratings/entries';
+import { formatShortName } from '../../services/ratings/labels';
 import { buildDraftName } from '../../services/reviews/reviews';
 import { getDraft } from '../../stores/drafts';
 import { getAccountId } from '../../stores/session';
@@ -30,7 +30,7 @@ export function ReviewForm({ entry }: { entry: Entry }): ReactElement {
   const { form, submit, discardDraft } = useReviewForm(entry);
   const { control, formState } = form;
   const { myReview } = entry;
-  const name = entry.type === 'course' ? entry.code : getLocalizedName(entry);
+  const name = formatShortName(entry);
 
   const header = (
     <Header isForm title={t('reviews.form.title', { name })} actions={myReview && <DeleteButton review={myReview} />} />
@@ -60,10 +60,8 @@ export function ReviewForm({ entry }: { entry: Entry }): ReactElement {
       ))}
       {entry.type === 'professor' && (
         <>
-          <View className="flex-row gap-3">
-            <CourseField control={control} professor={entry} />
-            <TermField control={control} />
-          </View>
+          <CourseField control={control} professor={entry} />
+          <TermField control={control} />
           <TakeAgainField control={control} />
           <TagsField control={control} />
         </>

@@ -1,11 +1,12 @@
 import type { ListRenderItem } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type ScrollViewProps, View } from 'react-native';
 import type { PagedQuery } from '../../hooks/usePagedQuery';
 import type { Schemas } from '../../services/api/types';
 import type { Entry } from '../../services/ratings/entries';
 import type { ReviewFilters } from '../../services/reviews/reviews';
+import { UpdatingIndicator } from '../search/UpdatingIndicator';
 import { EmptyState } from '../ui/EmptyState';
 import { PagedList } from '../ui/PagedList';
 import { ReviewCard } from './ReviewCard';
@@ -22,6 +23,7 @@ type ReviewListProps = {
   /** Scrolls with the list, above it. */
   summary: ReactNode;
   onRefresh: () => Promise<unknown>;
+  onScroll: ScrollViewProps['onScroll'];
 };
 
 const renderReview: ListRenderItem<Review> = ({ item }) => <ReviewCard review={item} />;
@@ -35,6 +37,7 @@ export function ReviewList({
   onChangeFilters,
   summary,
   onRefresh,
+  onScroll,
 }: ReviewListProps): ReactElement {
   const { t } = useTranslation();
   const isFiltered = Boolean(filters.courseId ?? filters.isVerified);
@@ -42,7 +45,10 @@ export function ReviewList({
     <View>
       <View className="gap-4 pb-4">{summary}</View>
       {(entry.reviewCount > 0 || isFiltered) && (
-        <ReviewFilterBar entry={entry} filters={filters} onChange={onChangeFilters} />
+        <View>
+          <ReviewFilterBar entry={entry} filters={filters} onChange={onChangeFilters} />
+          <UpdatingIndicator query={query} />
+        </View>
       )}
       {entry.myReview && !isFiltered && <ReviewCard review={entry.myReview} />}
     </View>
@@ -60,6 +66,7 @@ export function ReviewList({
       }
       contentContainerStyle={{ paddingBottom: 12 }}
       onRefresh={onRefresh}
+      onScroll={onScroll}
     />
   );
 }

@@ -18,7 +18,7 @@ export function ScoreField({ control, name }: { control: Control<ReviewValues>; 
   const valueText = field.value > 0 ? t(`reviews.scales.${scale}.star${field.value as Stars}`) : undefined;
   return (
     <Field error={fieldState.error?.message}>
-      <View className="-mb-1.5 flex-row items-center justify-between gap-3">
+      <View className="-mb-1.5 flex-row flex-wrap items-center justify-between gap-x-3">
         <Text variant="label">{label}</Text>
         <Text variant="caption" weight="semibold" tone="link">
           {valueText}

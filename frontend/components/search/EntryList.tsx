@@ -13,6 +13,7 @@ import { SectionHeader } from '../ui/SectionHeader';
 import { EntryRow } from './EntryRow';
 import { RecentSearches } from './RecentSearches';
 import { SuggestCard } from './SuggestCard';
+import { UpdatingIndicator } from './UpdatingIndicator';
 
 type Entry = Schemas['EntrySummary'];
 
@@ -43,14 +44,16 @@ export function EntryList({
   const list = useRef<FlashListRef<Entry>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [text, filters]);
 
-  const openResult = useCallback(
-    (entry: Entry): void => {
-      Keyboard.dismiss();
-      void saveRecentSearch(text);
-      openEntry(entry);
-    },
-    [text],
-  );
+  // The handler reads the text from a ref, so that a new text re-renders no row that stays in the results.
+  const currentText = useRef(text);
+  useEffect(() => {
+    currentText.current = text;
+  }, [text]);
+  const openResult = useCallback((entry: Entry): void => {
+    Keyboard.dismiss();
+    void saveRecentSearch(currentText.current);
+    openEntry(entry);
+  }, []);
 
   function renderEmpty(): ReactElement {
     if (!text) return <EmptyState icon="star" title={t('search.noEntriesTitle')} message={t('search.noEntries')} />;
@@ -72,14 +75,17 @@ export function EntryList({
     </View>
   );
   return (
-    <PagedList
-      ref={list}
-      query={query}
-      keyExtractor={(entry) => entry.id}
-      renderItem={({ item }) => <EntryRow entry={item} showsUniversity={showsUniversity} onPress={openResult} />}
-      ListHeaderComponent={text ? undefined : startHeader}
-      empty={renderEmpty()}
-      footer={<SuggestCard subtitle={t('search.suggestEntry')} onPress={onSuggest} />}
-    />
+    <View className="flex-1">
+      <PagedList
+        ref={list}
+        query={query}
+        keyExtractor={(entry) => entry.id}
+        renderItem={({ item }) => <EntryRow entry={item} showsUniversity={showsUniversity} onPress={openResult} />}
+        ListHeaderComponent={text ? undefined : startHeader}
+        empty={renderEmpty()}
+        footer={<SuggestCard subtitle={t('search.suggestEntry')} onPress={onSuggest} />}
+      />
+      <UpdatingIndicator query={query} />
+    </View>
   );
 }

@@ -1,9 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { getCountryName, listCountryCodes } from '../../locales/countries';
 import { useUser } from '../../stores/session';
 import { changeFilters, type SearchFilters } from '../../utils/search/filters';
+import { ChipRow } from '../ratings/ChipRow';
 import { Chip } from '../ui/Chip';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { Select } from '../ui/Select';
@@ -36,7 +36,7 @@ export const SearchFilterBar = memo(function SearchFilterBar({
         value={filters.type}
         onChange={(type) => applyChange({ type })}
       />
-      <View className="flex-row items-center gap-2">
+      <ChipRow>
         <Select
           isSearchable
           pillIcon="globe-outline"
@@ -44,7 +44,6 @@ export const SearchFilterBar = memo(function SearchFilterBar({
           options={[{ value: ALL_COUNTRIES, label: t('search.allCountries') }, ...countries]}
           value={filters.country ?? ALL_COUNTRIES}
           onChange={(country) => applyChange({ country: country === ALL_COUNTRIES ? undefined : country })}
-          className="w-44 shrink"
         />
         {university && (
           <Chip
@@ -53,7 +52,7 @@ export const SearchFilterBar = memo(function SearchFilterBar({
             onPress={() => applyChange({ universityId: filters.universityId ? undefined : university.id })}
           />
         )}
-      </View>
+      </ChipRow>
     </>
   );
 });

@@ -1,37 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { i18n } from '../../locales/i18n';
 import { api } from '../../services/api/client';
 import type { Schemas } from '../../services/api/types';
+import type { Entry } from '../../services/ratings/entries';
 import { showToast } from '../../stores/overlays';
 import { type DraftForm, useDraftForm } from '../useDraftForm';
 import { EMPTY_ENTRY, entrySchema, type EntryValues } from './entrySchema';
 
 export type CurrentEntry = EntryValues & { id: string };
 
-async function fetchCurrentEntry(type: Schemas['EntryType'], entryId: string): Promise<CurrentEntry> {
-  const path = { id: entryId };
-  if (type === 'university') {
-    const { id, name, nameAr, city, countryCode, lat, lng } = await api.get('/universities/{id}', { path });
-    return { ...EMPTY_ENTRY, type, id, name, nameAr, city: { id: '', name: city, countryCode, lat, lng } };
+/** Returns an entry as the starting values of a correction. */
+export function buildCurrentEntry(entry: Entry): CurrentEntry {
+  const { type, id } = entry;
+  if (entry.type === 'course') {
+    return { ...EMPTY_ENTRY, type, id, name: entry.title, code: entry.code, university: entry.university };
   }
-  if (type === 'professor') {
-    const { id, name, nameAr, department, university } = await api.get('/professors/{id}', { path });
-    return { ...EMPTY_ENTRY, type, id, name, nameAr, department, university };
+  const { name, nameAr } = entry;
+  if (entry.type === 'professor') {
+    return { ...EMPTY_ENTRY, type, id, name, nameAr, department: entry.department, university: entry.university };
   }
-  const { id, title, code, university } = await api.get('/courses/{id}', { path });
-  return { ...EMPTY_ENTRY, type, id, name: title, code, university };
-}
-
-/** Loads an entry as the starting values of a correction. */
-export function useCurrentEntry(type: Schemas['EntryType'], id: string): UseQueryResult<CurrentEntry> {
-  return useQuery({
-    queryKey: ['corrections', type, id],
-    queryFn: () => fetchCurrentEntry(type, id),
-    // The form copies these values once, so it must not start from an earlier visit's.
-    gcTime: 0,
-    meta: { isTransient: true },
-  });
+  const { city, countryCode, lat, lng } = entry;
+  return { ...EMPTY_ENTRY, type, id, name, nameAr, city: { id: '', name: city, countryCode, lat, lng } };
 }
 
 export function listChanges(current: EntryValues, values: EntryValues): Schemas['EntryChanges'] {

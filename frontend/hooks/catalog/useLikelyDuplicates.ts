@@ -1,8 +1,8 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { type Control, useWatch } from 'react-hook-form';
-import { api } from '../../services/api/client';
 import { limits } from '../../services/api/limits.gen';
 import type { Schemas } from '../../services/api/types';
+import { buildDuplicatesQuery } from '../../services/catalog/duplicates';
 import { useDebouncedValue } from '../useDebouncedValue';
 import type { EntryValues } from './entrySchema';
 
@@ -18,14 +18,11 @@ export function useLikelyDuplicates(control: Control<EntryValues>): Schemas['Ent
   const name = useSearchText(typedName);
   const code = useSearchText(type === 'course' ? typedCode : '');
   const universityId = type === 'university' ? undefined : university?.id;
-  const query = { type, name, code, universityId };
   const isEnabled = (name + code).length >= MIN_TEXT_LENGTH && (type === 'university' || universityId !== undefined);
   const { data } = useQuery({
-    queryKey: ['search', 'duplicates', query],
-    queryFn: ({ signal }) => api.get('/search/duplicates', { query, signal }),
+    ...buildDuplicatesQuery({ type, name, code, universityId }),
     enabled: isEnabled,
     placeholderData: keepPreviousData,
-    meta: { isTransient: true },
   });
-  return isEnabled ? (data?.items.filter((entry) => entry.type === type) ?? []) : [];
+  return isEnabled ? (data?.filter((entry) => entry.type === type) ?? []) : [];
 }

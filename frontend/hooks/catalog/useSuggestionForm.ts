@@ -4,7 +4,7 @@ import { i18n } from '../../locales/i18n';
 import { api } from '../../services/api/client';
 import type { Schemas } from '../../services/api/types';
 import { type ChosenEntry, deliverChosenEntry, type SuggestEntryParams } from '../../services/catalog/suggest';
-import { queryClient } from '../../services/queryClient';
+import { refreshQueries } from '../../services/queryRefresh';
 import { showToast } from '../../stores/overlays';
 import { useUser } from '../../stores/session';
 import { type DraftForm, useDraftForm } from '../useDraftForm';
@@ -64,7 +64,8 @@ export function useSuggestionForm({ type, name = '', university, callbackId }: S
     },
     onSubmit: async (values, idempotencyKey) => {
       const entry = await api.post('/suggestions', { body: buildSuggestion(values), idempotencyKey });
-      for (const queryKey of [['search'], ['entries']]) void queryClient.invalidateQueries({ queryKey });
+      refreshQueries(['search']);
+      refreshQueries(['entries']);
       showToast({
         message: i18n.t(entry.status === 'pending' ? 'catalog.suggested' : 'catalog.alreadyListed'),
         tone: 'success',

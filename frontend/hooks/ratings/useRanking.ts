@@ -1,8 +1,6 @@
-import { useSelector } from '@legendapp/state/react';
 import { type InfiniteData, useQueryClient } from '@tanstack/react-query';
 import { api } from '../../services/api/client';
 import type { Schemas } from '../../services/api/types';
-import { isOffline$ } from '../../stores/network';
 import { type PagedQuery, usePagedQuery } from '../usePagedQuery';
 
 export type RankingFilters = { sort: Schemas['EntrySort']; department?: string };
@@ -17,14 +15,12 @@ export function useRanking(
   type: Schemas['SavedEntryType'],
   filters = DEFAULT_RANKING_FILTERS,
 ): Ranking {
-  const isOffline = useSelector(isOffline$);
   const listKey = ['entries', 'ranking', universityId, type];
   const query = usePagedQuery({
     queryKey: [...listKey, filters],
     fetchPage: (page, signal) =>
       api.get(PATHS[type], { path: { id: universityId }, query: { ...filters, page }, signal }),
-    // Offline, the previous filter's items would stay on screen as the result.
-    keepsPreviousItems: !isOffline,
+    keepsPreviousItems: true,
   });
   // Every first page names all the departments, and the unfiltered list is the one that loads first.
   const unfiltered = useQueryClient().getQueryData<InfiniteData<Schemas['UniversityEntryPage']>>([

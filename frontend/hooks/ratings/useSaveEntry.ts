@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { runAsStudent } from '../../services/account/access';
 import { api } from '../../services/api/client';
 import { navigationRef } from '../../services/navigation';
-import { queryClient } from '../../services/queryClient';
-import { buildEntryQuery, type Entry, updateCachedEntry } from '../../services/ratings/entries';
-import { savedEntriesQuery } from '../../services/ratings/saved';
+import type { Entry } from '../../services/ratings/entries';
+import { applySavedState } from '../../services/ratings/saved';
 import { showToast } from '../../stores/overlays';
 
 /** Shows a save at once. The cache holds only confirmed saves, so a failure rolls back by itself. */
@@ -22,13 +21,9 @@ export function useSaveEntry(entry: Entry<'professor' | 'course'>): { isSaved: b
         : api.delete('/me/saved-entries/{id}', { path: { id } }),
     onMutate: () => void selectionAsync(),
     onSuccess: async (_response, shouldSave) => {
-      updateCachedEntry(id, { isSaved: shouldSave });
+      await applySavedState(entry, shouldSave);
       const action = { label: t('ratings.saved.view'), onPress: () => navigationRef.navigate('Saved') };
       if (shouldSave) showToast({ message: t('ratings.saved.confirmation'), tone: 'success', action });
-      void queryClient.invalidateQueries({ queryKey: ['profile'] });
-      await queryClient.prefetchQuery(savedEntriesQuery);
-      // The entry's query takes its pinned state from the list.
-      await queryClient.prefetchQuery({ ...buildEntryQuery(type, id), staleTime: 0 });
     },
   });
   const isSaved = isPending ? variables : entry.isSaved;

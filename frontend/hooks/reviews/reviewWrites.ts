@@ -1,8 +1,8 @@
 import { i18n } from '../../locales/i18n';
 import { api } from '../../services/api/client';
-import { hasErrorCode, showError } from '../../services/api/errors';
+import { ignoreNotFound, showError } from '../../services/api/errors';
 import type { Schemas } from '../../services/api/types';
-import { queryClient } from '../../services/queryClient';
+import { refreshQueries } from '../../services/queryRefresh';
 import { updateCachedEntry } from '../../services/ratings/entries';
 import { buildDraftName, MY_REVIEWS_KEY, REVIEW_LIST_KEY } from '../../services/reviews/reviews';
 import { removeDraft } from '../../stores/drafts';
@@ -27,7 +27,7 @@ export function applyOwnReview(targetId: string, myReview: Review | undefined): 
       item.review.targetId === targetId ? replacements.map((review) => ({ ...item, review })) : item,
     ),
   );
-  for (const feature of AFFECTED_FEATURES) void queryClient.invalidateQueries({ queryKey: [feature] });
+  for (const feature of AFFECTED_FEATURES) refreshQueries([feature]);
 }
 
 /** Asks, then deletes the user's review. Resolves to whether the review is gone. */
@@ -40,13 +40,10 @@ export async function confirmAndDeleteReview({ id, targetId }: Review): Promise<
   });
   if (!isConfirmed) return false;
   try {
-    await api.delete('/reviews/{id}', { path: { id } });
+    await api.delete('/reviews/{id}', { path: { id } }).catch(ignoreNotFound);
   } catch (error) {
-    // not_found means that an earlier attempt, or another device, already deleted it.
-    if (!hasErrorCode(error, 'not_found')) {
-      showError(error);
-      return false;
-    }
+    showError(error);
+    return false;
   }
   await removeDraft(getAccountId(), buildDraftName(targetId));
   applyOwnReview(targetId, undefined);

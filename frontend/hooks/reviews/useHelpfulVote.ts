@@ -3,6 +3,7 @@ import { selectionAsync } from 'expo-haptics';
 import { runAsStudent } from '../../services/account/access';
 import { api } from '../../services/api/client';
 import type { Schemas } from '../../services/api/types';
+import { queryClient } from '../../services/queryClient';
 import { REVIEW_LIST_KEY } from '../../services/reviews/reviews';
 import { updatePagedItems } from '../usePagedQuery';
 
@@ -25,8 +26,11 @@ export function useHelpfulVote(review: Review): { shownReview: Review; toggleVot
         ? api.put('/reviews/{id}/helpful-vote', { path: { id } })
         : api.delete('/reviews/{id}/helpful-vote', { path: { id } }),
     onMutate: () => void selectionAsync(),
-    onSuccess: (_response, vote) =>
-      updatePagedItems<Review>(REVIEW_LIST_KEY, (reviews) => reviews.map((item) => applyVote(item, vote))),
+    onSuccess: (_response, vote) => {
+      updatePagedItems<Review>(REVIEW_LIST_KEY, (reviews) => reviews.map((item) => applyVote(item, vote)));
+      // A response that is on its way can predate the vote, and would erase it.
+      void queryClient.invalidateQueries({ queryKey: REVIEW_LIST_KEY, fetchStatus: 'fetching' });
+    },
   });
   const shownReview = isPending ? applyVote(review, variables) : review;
   const toggleVote = (): void => runAsStudent(() => mutate({ id: review.id, isHelpful: !shownReview.isHelpful }));

@@ -8,6 +8,7 @@ import { limits } from '../../services/api/limits.gen';
 import { reviewTagValues } from '../../services/api/schema.gen';
 import type { Schemas } from '../../services/api/types';
 import type { Entry } from '../../services/ratings/entries';
+import { formatEntryName } from '../../services/ratings/labels';
 import { buildDraftName } from '../../services/reviews/reviews';
 import { showToast } from '../../stores/overlays';
 import { SCORE_NAMES } from '../../utils/reviews/scores';
@@ -18,7 +19,7 @@ export type ReviewValues = {
   /** 0 is a score that is not chosen yet. */
   scores: Record<string, number>;
   text: string;
-  course: { id: string; code: string } | null;
+  course: { id: string; label: string } | null;
   term: string | null;
   wouldTakeAgain: boolean | null;
   grade: string | null;
@@ -31,7 +32,7 @@ function createSchema(type: Entry['type']): z.ZodType<ReviewValues, ReviewValues
     scores: z.record(z.string(), z.number().min(1, i18n.t('reviews.form.chooseStars'))),
     text: createTextSchema(limits.ReviewCreation.text),
     course: z
-      .object({ id: z.string(), code: z.string() })
+      .object({ id: z.string(), label: z.string() })
       .nullable()
       .refine(isAnswered, i18n.t('reviews.form.chooseCourse')),
     term: z.string().nullable().refine(isAnswered, i18n.t('reviews.form.chooseTerm')),
@@ -45,7 +46,7 @@ function buildInitialValues({ type, myReview }: Entry): ReviewValues {
   return {
     scores: myReview?.scores ?? Object.fromEntries(SCORE_NAMES[type].map((name) => [name, 0])),
     text: myReview?.text ?? '',
-    course: myReview?.course ?? null,
+    course: myReview?.course ? { id: myReview.course.id, label: formatEntryName(myReview.course) } : null,
     term: myReview?.term ?? null,
     wouldTakeAgain: myReview?.wouldTakeAgain ?? null,
     grade: myReview?.grade ?? null,

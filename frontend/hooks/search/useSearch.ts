@@ -1,6 +1,5 @@
 import { api } from '../../services/api/client';
 import type { Schemas } from '../../services/api/types';
-import { useIsOffline } from '../../stores/network';
 import type { SearchFilters } from '../../utils/search/filters';
 import { type PagedQuery, usePagedQuery } from '../usePagedQuery';
 
@@ -11,7 +10,6 @@ export type EntryQuery = PagedQuery<Schemas['EntrySummary']>;
  * topRatedUniversityId, or else the most reviewed entries that pass the filters.
  */
 export function useSearch(text: string, filters: SearchFilters, topRatedUniversityId?: string): EntryQuery {
-  const isOffline = useIsOffline();
   const topRatedPath = filters.type === 'course' ? '/universities/{id}/courses' : '/universities/{id}/professors';
   return usePagedQuery({
     queryKey: topRatedUniversityId ? ['search', topRatedPath, topRatedUniversityId] : ['search', text, filters],
@@ -19,8 +17,7 @@ export function useSearch(text: string, filters: SearchFilters, topRatedUniversi
       topRatedUniversityId
         ? api.get(topRatedPath, { path: { id: topRatedUniversityId }, query: { sort: 'top', page }, signal })
         : api.get('/search', { query: { ...filters, q: text, page }, signal }),
-    // Offline, the previous items would stay on screen as if they matched.
-    keepsPreviousItems: text !== '' && !isOffline,
+    keepsPreviousItems: text !== '',
     // Each pause in typing makes a list, and these would push every other screen out of the device cache.
     meta: { isTransient: text !== '' },
   });

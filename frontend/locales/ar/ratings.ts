@@ -11,7 +11,6 @@ export const ratings = {
   reviewCount_other: '{{count}} مراجعة',
   wouldTakeAgain: '{{percent}} يختارونه مجددًا',
   difficultyValue: 'الصعوبة {{score}}',
-  ratedLabel: 'التقييم {{score}} من 5',
   starsLabel: '{{stars}} من 5',
   universityAverage: 'العلامة تبيّن متوسط الجامعة {{score}}',
   noRatingsHint: 'كن أول من يشارك تجربته مع زملائه.',
@@ -42,7 +41,6 @@ export const ratings = {
     emptyHint: 'أضف الأول وقيّمه فورًا.',
     add: { professor: 'أضف أستاذًا', course: 'أضف مقررًا' },
     search: { professor: 'ابحث عن أستاذ', course: 'ابحث بالرمز أو الاسم' },
-    noMatches: 'لا نتائج مطابقة.',
   },
   compare: {
     title: 'قارن',

@@ -14,9 +14,9 @@ export const catalog = {
   },
   examples: {
     professor: 'Without Dr. or Prof.',
-    course: 'For example, Linear Algebra',
+    course: 'e.g. Linear Algebra',
     university: 'Its full official name',
-    code: 'For example, MATH 244',
+    code: 'e.g. MATH 244',
   },
   validation: {
     name: 'Write the name in letters',

@@ -7,7 +7,6 @@ export const ratings = {
   reviewCount_other: '{{count}} reviews',
   wouldTakeAgain: '{{percent}} would take again',
   difficultyValue: 'Difficulty {{score}}',
-  ratedLabel: 'Rated {{score}} out of 5',
   starsLabel: '{{stars}} out of 5',
   universityAverage: 'The marker shows the university average, {{score}}',
   noRatingsHint: 'Be the first to tell other students what it is like.',
@@ -38,8 +37,7 @@ export const ratings = {
     empty: { professor: 'No professors here yet', course: 'No courses here yet' },
     emptyHint: 'Add the first one, then rate it.',
     add: { professor: 'Add a professor', course: 'Add a course' },
-    search: { professor: 'Search professors', course: 'Search by code or title' },
-    noMatches: 'Nothing matches that.',
+    search: { professor: 'Search professors', course: 'Code or title' },
   },
   compare: {
     title: 'Compare',

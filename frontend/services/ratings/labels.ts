@@ -6,11 +6,16 @@ import { parseTerm } from '../../utils/reviews/terms';
 import { joinDetails } from '../../utils/text';
 import type { Schemas } from '../api/types';
 
-type NamedEntry = { name: string; nameAr?: string; code?: string } | { code: string; title: string };
+export type NamedEntry = { name: string; nameAr?: string; code?: string } | { code: string; title: string };
 
 /** Returns a name in the app's language, or a course's code and title. */
 export function formatEntryName(entry: NamedEntry): string {
   return joinDetails(entry.code, 'title' in entry ? entry.title : getLocalizedName(entry));
+}
+
+/** Returns a name in the app's language, or a course's code. */
+export function formatShortName(entry: NamedEntry): string {
+  return 'title' in entry ? entry.code : getLocalizedName(entry);
 }
 
 /** Departments are free text. The common English ones are translated, and any other is shown as it is. */

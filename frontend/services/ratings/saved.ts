@@ -3,7 +3,7 @@ import { api } from '../api/client';
 import type { Schemas } from '../api/types';
 import { queryClient } from '../queryClient';
 import { buildReviewsQuery, DEFAULT_REVIEW_FILTERS } from '../reviews/reviews';
-import { buildEntryQuery, SAVED_KEY } from './entries';
+import { buildEntryQuery, type Entry, SAVED_KEY, updateCachedEntry } from './entries';
 
 const OFFLINE_COPY_STALE_TIME_MS = 24 * 60 * 60 * 1000;
 
@@ -14,6 +14,24 @@ export const savedEntriesQuery = queryOptions({
   staleTime: 0,
   meta: { isPinned: true },
 });
+
+/** Shows a confirmed save or its removal at once, and updates the offline copies in the background. */
+export async function applySavedState(entry: Entry<'professor' | 'course'>, isSaved: boolean): Promise<void> {
+  const { type, id } = entry;
+  // A response that is on its way can predate the write, and would erase it.
+  await Promise.all([
+    queryClient.cancelQueries({ queryKey: buildEntryQuery(type, id).queryKey }),
+    queryClient.cancelQueries({ queryKey: SAVED_KEY }),
+  ]);
+  updateCachedEntry(id, { isSaved });
+  if (!isSaved)
+    queryClient.setQueryData(savedEntriesQuery.queryKey, (items) => items?.filter((item) => item.id !== id));
+  void queryClient.invalidateQueries({ queryKey: ['profile'] });
+  // The entry's query takes its pinned state from the list.
+  void queryClient
+    .prefetchQuery(savedEntriesQuery)
+    .then(() => queryClient.prefetchQuery({ ...buildEntryQuery(type, id), staleTime: 0 }));
+}
 
 /** Caches the detail and the first reviews of each entry for offline reading, one request at a time. */
 export async function prefetchSavedEntries(entries: Schemas['EntrySummary'][], signal: AbortSignal): Promise<void> {

@@ -32,8 +32,8 @@ test('a guest finds a university by acronym, signs in, suggests a professor and 
   await pressButton(page, 'Add professor');
 
   await pressButton(page, 'Rate');
-  await pressButton(page, 'Course');
-  await pressButton(page, 'Add a course');
+  await pressButton(page, 'Course, Choose');
+  await pressButton(page, /Add a course/);
   await fillField(page, 'Course code', 'GEOL 410');
   await fillField(page, 'Course title', 'Volcanology');
   await pressButton(page, 'Add course');

@@ -20,6 +20,8 @@ function openCitySheet(page: Page, t: TFunction) {
 
 async function searchCity(page: Page, t: TFunction, text: string) {
   await openCitySheet(page, t);
+  // A click waits for the sheet to stop moving; focusing it earlier would make the browser scroll the page.
+  await page.getByRole('searchbox').click();
   await page.getByRole('searchbox').fill(text);
 }
 

@@ -11,7 +11,7 @@ import {
 } from './support/ratings';
 
 async function chooseCourse(page: Page) {
-  await pressButton(page, 'Course');
+  await pressButton(page, 'Course, Choose');
   await page.getByRole('dialog').getByRole('searchbox').fill('bio110');
   await pressButton(page, 'BIO 110 · Cell Biology');
 }
@@ -71,8 +71,8 @@ test('a missing course is suggested inside the review form', async ({ openApp })
   );
 
   await pressButton(page, 'Rate');
-  await pressButton(page, 'Course');
-  await pressButton(page, 'Add a course');
+  await pressButton(page, 'Course, Choose');
+  await pressButton(page, /Add a course/);
   await page.getByRole('textbox', { name: 'Course title' }).fill('Volcanology');
   await page.getByRole('textbox', { name: 'Course code' }).fill('GEOL 410');
   await pressButton(page, 'Add course');

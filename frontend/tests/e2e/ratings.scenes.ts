@@ -61,6 +61,7 @@ function scrollBy(distance: number) {
 defineScenes('ratings', [
   { name: 'professor', path: getProfessorPath },
   { name: 'professor-reviews', account: 'layla', path: getProfessorPath, prepare: scrollBy(560) },
+  { name: 'professor-review-cards', account: 'layla', path: getProfessorPath, prepare: scrollBy(1700) },
   {
     name: 'professor-trend',
     path: getProfessorPath,
@@ -111,7 +112,7 @@ defineScenes('reviews', [
     name: 'form-course-picker',
     account: 'omar',
     path: getFormPath,
-    prepare: (page, t) => pressButton(page, t('reviews.form.course')),
+    prepare: (page, t) => pressButton(page, `${t('reviews.form.course')}, ${t('common.choose')}`),
   },
   {
     name: 'form-edit',

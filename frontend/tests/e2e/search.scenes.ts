@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { createAccount } from './support/accounts';
 import { findText, pressButton } from './support/fixtures';
+import { stallApi } from './support/network';
 import { defineScenes } from './support/scenes';
 
 async function searchFor(page: Page, text: string) {
@@ -41,6 +42,15 @@ defineScenes('search', [
   { name: 'long-names', path, prepare: (page) => searchFor(page, 'king science') },
   { name: 'no-matches', account: 'layla', path, prepare: (page, t) => searchMyProfessors(page, t, 'xqzvw') },
   { name: 'countries', account: 'layla', path, prepare: (page, t) => findText(page, t('search.allCountries')).click() },
+  {
+    name: 'updating',
+    path,
+    prepare: async (page, t) => {
+      await stallApi(page);
+      await page.getByRole('searchbox').fill('lina');
+      await page.getByRole('progressbar', { name: t('common.loading') }).waitFor();
+    },
+  },
   { name: 'loading', account: 'layla', path, state: 'loading' },
   { name: 'error', account: 'layla', path, state: 'error' },
   { name: 'offline', account: 'layla', path, state: 'offline' },

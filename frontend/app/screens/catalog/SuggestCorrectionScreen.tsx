@@ -1,17 +1,19 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EntryFields } from '../../../components/catalog/EntryFields';
 import { SubmitButton } from '../../../components/catalog/SubmitButton';
 import { Header } from '../../../components/ui/Header';
 import { Notice } from '../../../components/ui/Notice';
-import { QueryFallback } from '../../../components/ui/QueryFallback';
+import { isRemoved, QueryFallback } from '../../../components/ui/QueryFallback';
 import { ScrollScreen } from '../../../components/ui/ScrollScreen';
 import { Skeleton, SkeletonBlock } from '../../../components/ui/Skeleton';
 import { FormTextField } from '../../../components/ui/TextField';
-import { type CurrentEntry, useCorrectionForm, useCurrentEntry } from '../../../hooks/catalog/useCorrectionForm';
+import { buildCurrentEntry, type CurrentEntry, useCorrectionForm } from '../../../hooks/catalog/useCorrectionForm';
 import { limits } from '../../../services/api/limits.gen';
 import type { Schemas } from '../../../services/api/types';
+import { buildEntryQuery } from '../../../services/ratings/entries';
 
 const skeleton = (
   <Skeleton className="gap-6">
@@ -48,9 +50,13 @@ export function SuggestCorrectionScreen({
   route,
 }: StaticScreenProps<{ type: Schemas['EntryType']; id: string }>): ReactElement {
   const { t } = useTranslation();
-  const query = useCurrentEntry(route.params.type, route.params.id);
+  const query = useQuery(buildEntryQuery(route.params.type, route.params.id));
   const header = <Header isForm title={t('catalog.correction.title')} />;
-  if (query.data) return <CorrectionForm entry={query.data} header={header} />;
+  if (query.data && !isRemoved(query)) {
+    const entry = buildCurrentEntry(query.data);
+    // When a refetch changes the entry, the form starts again from it, or from the user's draft.
+    return <CorrectionForm key={JSON.stringify(entry)} entry={entry} header={header} />;
+  }
   return (
     <ScrollScreen header={header}>
       <QueryFallback query={query} skeleton={skeleton} />

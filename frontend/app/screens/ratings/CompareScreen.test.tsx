@@ -1,6 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { ScoreBadge } from '../../../components/ui/ScoreBadge';
 import { buildProfessorSummary, replyWithItems, replyWithProfessor } from '../../../tests/ratingsFixtures';
 import { renderApp } from '../../../tests/renderApp';
+
+jest.mock('../../../components/ui/ScoreBadge', () => ({
+  ScoreBadge: jest.fn(jest.requireActual('../../../components/ui/ScoreBadge').ScoreBadge),
+}));
 
 beforeEach(() => {
   replyWithProfessor();
@@ -30,4 +35,15 @@ test('with one professor, a colleague is picked to compare', async () => {
   fireEvent.press(await screen.findByText('Lina Haddad'));
 
   expect(await screen.findByLabelText('Lina Haddad · Quality 4.0')).toBeOnTheScreen();
+});
+
+test('a keystroke in the picker re-renders no row', async () => {
+  replyWithItems('/search', [buildProfessorSummary({ id: 'professor-2', name: 'Lina Haddad' })]);
+  await renderApp('Compare', { params: { ids: 'professor-1' } });
+  await screen.findByText('Lina Haddad');
+  jest.mocked(ScoreBadge).mockClear();
+
+  fireEvent.changeText(screen.getByRole('searchbox'), 'l');
+
+  expect(ScoreBadge).not.toHaveBeenCalled();
 });

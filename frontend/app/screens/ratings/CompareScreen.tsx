@@ -2,6 +2,7 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import { useQueries } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { ChipRow } from '../../../components/ratings/ChipRow';
 import { ComparedProfessorPicker } from '../../../components/ratings/ComparedProfessorPicker';
 import { ComparisonHeader } from '../../../components/ratings/ComparisonHeader';
@@ -33,6 +34,7 @@ export function CompareScreen({ route: { params } }: CompareScreenProps): ReactE
   const courseId = courses.find(({ id }) => id === params.courseId)?.id;
 
   function addProfessor({ id }: { id: string }): void {
+    Keyboard.dismiss();
     setIsPicking(false);
     navigation.setParams({ ids: [...ids, id].join(',') });
   }
@@ -57,7 +59,7 @@ export function CompareScreen({ route: { params } }: CompareScreenProps): ReactE
             <ChipRow>
               {[{ id: undefined, code: t('ratings.compare.allCourses') }, ...courses].map(({ id, code }) => (
                 <Chip
-                  key={code}
+                  key={id ?? 'all'}
                   label={code}
                   isSelected={id === courseId}
                   onPress={() => navigation.setParams({ courseId: id })}

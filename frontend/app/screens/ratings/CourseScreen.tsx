@@ -7,6 +7,7 @@ import { EntryLayout } from '../../../components/ratings/EntryLayout';
 import { EntryTitle } from '../../../components/ratings/EntryTitle';
 import { RatingCard } from '../../../components/ratings/RatingCard';
 import { Button } from '../../../components/ui/Button';
+import { useListings } from '../../../hooks/market/useListings';
 import { formatCount } from '../../../locales/format';
 import type { Schemas } from '../../../services/api/types';
 import { openComparison } from '../../../services/ratings/navigation';
@@ -16,11 +17,14 @@ import { formatScore } from '../../../utils/ratings/figures';
 type CourseProps = { course: Schemas['Course'] };
 
 export function CourseScreen({ route: { params } }: StaticScreenProps<{ id: string }>): ReactElement {
+  // CourseBooks reads this query, but mounts only after the course has loaded.
+  const books = useListings({ courseId: params.id });
   return (
     <EntryLayout
       key={params.id}
       type="course"
       id={params.id}
+      onRefresh={books.refetch}
       renderSummary={(course) => <CourseSummary course={course} />}
       renderSecondaryAction={(course) => course.professors.length > 1 && <CompareButton course={course} />}
     />

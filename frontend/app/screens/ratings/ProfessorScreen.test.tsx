@@ -1,13 +1,21 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { StatusLabel } from '../../../components/ui/StatusLabel';
 import type { Schemas } from '../../../services/api/types';
 import { getDevice } from '../../../services/device';
 import { queryClient } from '../../../services/queryClient';
-import { algebra, buildReview, getLastQuery, replyWithItems, replyWithProfessor } from '../../../tests/ratingsFixtures';
+import { createDeferredReply } from '../../../tests/deferredReply';
+import {
+  algebra,
+  buildProfessor,
+  buildReview,
+  getLastQuery,
+  replyWithItems,
+  replyWithProfessor,
+} from '../../../tests/ratingsFixtures';
 import { buildUser, getCurrentRoute, renderApp, server, setOffline } from '../../../tests/renderApp';
 
-jest.mock('expo-linking', () => ({
-  ...jest.requireActual('expo-linking'),
-  createURL: (path: string) => `zameel://${path}`,
+jest.mock('../../../components/ui/StatusLabel', () => ({
+  StatusLabel: jest.fn(jest.requireActual('../../../components/ui/StatusLabel').StatusLabel),
 }));
 
 async function openProfessor(changes: Partial<Schemas['Professor']> = {}, reviews = [buildReview()]) {
@@ -15,6 +23,21 @@ async function openProfessor(changes: Partial<Schemas['Professor']> = {}, review
   replyWithItems('/reviews', reviews);
   await renderApp('Professor', { params: { id: 'professor-1' }, user: buildUser() });
   await screen.findByText('Mohammed Al-Harbi');
+}
+
+/** Refetches the screen, and returns the pending reply to the request for path. */
+async function startStalledRefetch(path: string) {
+  const deferredReply = createDeferredReply();
+  server.onGet(path).reply(deferredReply.reply);
+  server.resetHistory();
+  void queryClient.invalidateQueries();
+  await waitFor(() => expect(server.history.get.map(({ url }) => url)).toContain(path));
+  return deferredReply;
+}
+
+async function waitUntilWritten() {
+  await waitFor(() => expect(server.history.put).toHaveLength(1));
+  await waitFor(() => expect(queryClient.isMutating()).toBe(0));
 }
 
 test('the averages are shown with the university average', async () => {
@@ -64,6 +87,49 @@ test('a helpful vote is counted', async () => {
   expect(await screen.findByRole('checkbox', { name: 'Helpful · 3' })).toBeChecked();
 });
 
+test('a vote re-renders no other review', async () => {
+  server.onPut('/reviews/review-1/helpful-vote').reply(200, { isHelpful: true, helpfulCount: 3 });
+  await openProfessor({}, [buildReview(), buildReview({ id: 'review-2', helpfulCount: 7 })]);
+  await screen.findByText('Helpful · 7');
+  jest.mocked(StatusLabel).mockClear();
+
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Helpful · 2' }));
+
+  await screen.findByText('Helpful · 3');
+  await waitFor(() => expect(queryClient.isMutating()).toBe(0));
+  expect(jest.mocked(StatusLabel).mock.calls.map(([{ label }]) => label)).not.toContain('Helpful · 7');
+});
+
+test('a late response that predates a vote does not erase it', async () => {
+  server.onPut('/reviews/review-1/helpful-vote').reply(200, { isHelpful: true, helpfulCount: 3 });
+  await openProfessor();
+  await screen.findByText('Helpful · 2');
+  const lateResponse = await startStalledRefetch('/reviews');
+  replyWithItems('/reviews', [buildReview({ isHelpful: true, helpfulCount: 3 })]);
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Helpful · 2' }));
+  await waitUntilWritten();
+
+  await act(async () => lateResponse.send([200, { items: [buildReview()], nextPage: null }]));
+
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  expect(screen.getByRole('checkbox', { name: 'Helpful · 3' })).toBeChecked();
+});
+
+test('a late response that predates a save does not erase it', async () => {
+  server.onPut('/me/saved-entries/professor-1').reply(204);
+  replyWithItems('/me/saved-entries', []);
+  await openProfessor();
+  const lateResponse = await startStalledRefetch('/professors/professor-1');
+  replyWithProfessor({ isSaved: true });
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await waitUntilWritten();
+
+  await act(async () => lateResponse.send([200, buildProfessor()]));
+
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  expect(screen.getByRole('button', { name: 'Remove from saved' })).toBeOnTheScreen();
+});
+
 test('a failed vote is taken back', async () => {
   server.onPut('/reviews/review-1/helpful-vote').networkError();
   await openProfessor();
@@ -75,15 +141,14 @@ test('a failed vote is taken back', async () => {
 });
 
 test('a vote and its removal that both fail leave no vote', async () => {
-  let failRequests = () => {};
-  const failure = new Promise<[number]>((resolve) => (failRequests = () => resolve([500])));
-  server.onAny('/reviews/review-1/helpful-vote').reply(() => failure);
+  const vote = createDeferredReply();
+  server.onAny('/reviews/review-1/helpful-vote').reply(vote.reply);
   await openProfessor();
   fireEvent.press(await screen.findByRole('checkbox', { name: 'Helpful · 2' }));
   fireEvent.press(await screen.findByRole('checkbox', { name: 'Helpful · 3' }));
   await screen.findByRole('checkbox', { name: 'Helpful · 2' });
 
-  failRequests();
+  vote.send([500]);
 
   await waitFor(() => expect(queryClient.isMutating()).toBe(0));
   expect(screen.getByRole('checkbox', { name: 'Helpful · 2' })).not.toBeChecked();

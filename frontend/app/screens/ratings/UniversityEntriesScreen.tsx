@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EntryRow } from '../../../components/search/EntryRow';
 import { MenuChip } from '../../../components/ratings/MenuChip';
+import { UpdatingIndicator } from '../../../components/search/UpdatingIndicator';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Header } from '../../../components/ui/Header';
@@ -42,10 +43,10 @@ export function UniversityEntriesScreen({ route: { params } }: UniversityEntries
 
   const header = (
     <Header>
-      <Text variant="heading" role="heading" align="center">
+      <Text variant="heading" role="heading" align="center" maxFontSizeMultiplier={1.4}>
         {t(`ratings.${type}s`)}
       </Text>
-      <Text variant="caption" tone="muted" align="center" numberOfLines={1}>
+      <Text variant="caption" tone="muted" align="center" numberOfLines={2} maxFontSizeMultiplier={1.4}>
         {university ? getLocalizedName(university) : ' '}
       </Text>
     </Header>
@@ -70,31 +71,34 @@ export function UniversityEntriesScreen({ route: { params } }: UniversityEntries
           />
         )}
       </View>
-      <PagedList
-        // A new order starts at the top.
-        key={JSON.stringify(filters)}
-        query={query}
-        keyExtractor={(entry) => entry.id}
-        renderItem={renderEntry}
-        ListHeaderComponent={
-          isWeighted ? (
-            <Text variant="caption" tone="muted">
-              {t('ratings.list.weightingHint')}
-            </Text>
-          ) : null
-        }
-        empty={
-          <EmptyState
-            icon="school"
-            title={t(`ratings.list.empty.${type}`)}
-            message={t('ratings.list.emptyHint')}
-            action={addEntry}
-          />
-        }
-        footer={
-          query.data?.length ? <Button {...addEntry} variant="secondary" icon="add" className="mt-5" /> : undefined
-        }
-      />
+      <View className="flex-1">
+        <PagedList
+          // A new order starts at the top.
+          key={JSON.stringify(filters)}
+          query={query}
+          keyExtractor={(entry) => entry.id}
+          renderItem={renderEntry}
+          ListHeaderComponent={
+            isWeighted ? (
+              <Text variant="caption" tone="muted">
+                {t('ratings.list.weightingHint')}
+              </Text>
+            ) : null
+          }
+          empty={
+            <EmptyState
+              icon="school"
+              title={t(`ratings.list.empty.${type}`)}
+              message={t('ratings.list.emptyHint')}
+              action={addEntry}
+            />
+          }
+          footer={
+            query.data?.length ? <Button {...addEntry} variant="secondary" icon="add" className="mt-5" /> : undefined
+          }
+        />
+        <UpdatingIndicator query={query} />
+      </View>
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildProfessorSummary, buildUniversity, replyWithItems } from '../../../tests/ratingsFixtures';
 import { renderApp, server } from '../../../tests/renderApp';
 
@@ -24,4 +24,17 @@ test('the lists are requested before the university has loaded', async () => {
   expect(server.history.get.map(({ url }) => url)).toEqual(
     expect.arrayContaining(['/reviews', '/universities/university-1/professors', '/universities/university-1/courses']),
   );
+});
+
+test('a list that failed to load can be tried again', async () => {
+  server.onGet('/universities/university-1').reply(200, buildUniversity());
+  replyWithItems('/reviews', []);
+  server.onGet('/universities/university-1/professors').networkError();
+  await renderApp('University', { params });
+  const retryButton = await screen.findByRole('button', { name: 'Try again' });
+  replyWithItems('/universities/university-1/professors', [buildProfessorSummary()]);
+
+  fireEvent.press(retryButton);
+
+  expect(await screen.findByText('Mohammed Al-Harbi')).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ScoreBadge } from '../../../components/ui/ScoreBadge';
+import { createDeferredReply } from '../../../tests/deferredReply';
 import { buildProfessorSummary } from '../../../tests/ratingsFixtures';
 import { buildUser, closeApp, getCurrentRoute, renderApp, server, setOffline } from '../../../tests/renderApp';
 
@@ -66,6 +67,31 @@ test('a keystroke re-renders no row', async () => {
   fireEvent.changeText(screen.getByRole('searchbox'), 'lina h');
 
   expect(ScoreBadge).not.toHaveBeenCalled();
+});
+
+test('a new search re-renders no row that stays in the results', async () => {
+  await renderApp('Ratings');
+  await typeSearch('lina');
+  await screen.findByText('Lina Haddad');
+  server.onGet('/search').reply(200, { items: [lina, { ...topRated, score: 2 }], nextPage: null });
+  jest.mocked(ScoreBadge).mockClear();
+
+  await typeSearch('lina h');
+
+  await screen.findByText('Omar Nassar');
+  expect(jest.mocked(ScoreBadge).mock.calls.map(([{ score }]) => score)).not.toContain(lina.score);
+});
+
+test('a slow search shows that the previous results are being replaced', async () => {
+  await renderApp('Ratings');
+  await typeSearch('lina');
+  await screen.findByText('Lina Haddad');
+  server.onGet('/search').reply(createDeferredReply().reply);
+
+  await typeSearch('omar');
+
+  expect(await screen.findByLabelText('Loading')).toBeOnTheScreen();
+  expect(screen.getByText('Lina Haddad')).toBeOnTheScreen();
 });
 
 test('the type and my university narrow the search', async () => {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { confirmSuspension, reverseDecision } from '../../hooks/moderation/decisionWrites';
 import { formatAge } from '../../locales/format';
 import type { Schemas } from '../../services/api/types';
-import { confirmSuspension, reverseDecision } from '../../services/moderation/decisions';
 import { formatEntryName } from '../../services/ratings/labels';
 import { joinDetails } from '../../utils/text';
 import { Card } from '../ui/Card';

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsReadOnly } from '../../hooks/account/useIsReadOnly';
+import { applyActions } from '../../hooks/moderation/decisionWrites';
 import type { Schemas } from '../../services/api/types';
-import { applyActions } from '../../services/moderation/decisions';
-import { openMerge } from '../../services/moderation/report';
+import { openMerge } from '../../services/moderation/merge';
 import { formatEntryName } from '../../services/ratings/labels';
 import { formatEntryDetails } from '../../services/search/entryDetails';
 import { type MenuAction, showMenu } from '../../stores/overlays';
@@ -16,7 +16,7 @@ import { Text } from '../ui/Text';
 import { CardHeading } from './CardHeading';
 import { DecisionButtons } from './DecisionButtons';
 import { TARGET_ICONS } from './icons';
-import { LikelyDuplicates } from './LikelyDuplicates';
+import { MergeCandidates } from './MergeCandidates';
 
 export function PendingEntryCard({ entry }: { entry: Schemas['EntryPreview'] }): ReactElement {
   const { t } = useTranslation();
@@ -59,7 +59,7 @@ export function PendingEntryCard({ entry }: { entry: Schemas['EntryPreview'] }):
       {university && university.status !== 'approved' && (
         <StatusLabel icon="time" tone="warning" label={t('moderation.entries.universityNotApproved')} />
       )}
-      <LikelyDuplicates entry={entry} />
+      <MergeCandidates entry={entry} />
       <DecisionButtons
         choices={[
           {

@@ -1,9 +1,9 @@
 import { useSelector } from '@legendapp/state/react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { applyActions } from '../../hooks/moderation/decisionWrites';
 import { showError } from '../../services/api/errors';
-import { applyActions } from '../../services/moderation/decisions';
-import { confirmBlock } from '../../services/moderation/report';
+import { confirmBlock } from '../../services/moderation/blocks';
 import { reportTarget$ } from '../../stores/moderation/reportSheet';
 import { useUser } from '../../stores/session';
 import { canHide } from '../../utils/moderation/itemActions';

@@ -2,8 +2,8 @@ import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { applyActions, confirmSuspension, type ModerationTarget } from '../../hooks/moderation/decisionWrites';
 import type { Schemas } from '../../services/api/types';
-import { applyActions, confirmSuspension, type ModerationTarget } from '../../services/moderation/decisions';
 import { canHide, canSuspend } from '../../utils/moderation/itemActions';
 import { joinDetails } from '../../utils/text';
 import { Card } from '../ui/Card';
@@ -73,9 +73,12 @@ export function ReportedItemCard({ item, content }: { item: Schemas['QueueItem']
 
   return (
     <Card role="article">
-      <CardHeading icon={TARGET_ICONS[targetType]} title={t(`moderation.targets.${targetType}`)} subtitle={authorName}>
-        {content.isHidden && <StatusLabel icon="eye-off" label={t('common.hidden')} tone="warning" />}
-      </CardHeading>
+      <CardHeading
+        icon={TARGET_ICONS[targetType]}
+        title={t(`moderation.targets.${targetType}`)}
+        subtitle={authorName}
+      />
+      {content.isHidden && <StatusLabel icon="eye-off" label={t('common.hidden')} tone="warning" />}
       <ContentQuote targetType={targetType} content={content} />
       {reasons.map((summary) => (
         <ReasonRow key={summary.reason} summary={summary} />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSaveEntry } from '../../hooks/ratings/useSaveEntry';
 import { openSuggestCorrection } from '../../services/catalog/suggest';
-import { openMerge } from '../../services/moderation/report';
+import { openMerge } from '../../services/moderation/merge';
 import type { Entry } from '../../services/ratings/entries';
 import { formatEntryName } from '../../services/ratings/labels';
 import { buildEntryPath } from '../../services/ratings/navigation';

@@ -1,10 +1,11 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { api } from '../../services/api/client';
-import type { operations } from '../../services/api/schema.gen';
 import type { Schemas } from '../../services/api/types';
+import { buildDuplicatesQuery } from '../../services/catalog/duplicates';
 import { type PagedQuery, usePagedQuery } from '../usePagedQuery';
 
-type DuplicateQuery = operations['listLikelyDuplicates']['parameters']['query'];
+export const QUEUE_KEY = ['moderation', 'queue'];
+export const DECISIONS_KEY = ['moderation', 'decisions'];
 
 /** The queue and the log quote private messages, so they are never stored on the device. */
 const MODERATOR_QUERY_OPTIONS = { staleTime: 0, meta: { isTransient: true } };
@@ -20,7 +21,7 @@ export function useBlockedUsers(): PagedQuery<Schemas['BlockedUser']> {
 export function useQueue(section: Schemas['QueueSection'] | undefined): PagedQuery<Schemas['QueueItem']> {
   return usePagedQuery({
     ...MODERATOR_QUERY_OPTIONS,
-    queryKey: ['moderation', 'queue', section],
+    queryKey: [...QUEUE_KEY, section],
     enabled: section !== undefined,
     fetchPage: (page, signal) => api.get('/moderation/queue', { query: { section, page }, signal }),
   });
@@ -31,7 +32,7 @@ type DecisionOptions = { onlySuspensions: boolean; isEnabled: boolean };
 export function useDecisions({ onlySuspensions, isEnabled }: DecisionOptions): PagedQuery<Schemas['Decision']> {
   return usePagedQuery({
     ...MODERATOR_QUERY_OPTIONS,
-    queryKey: ['moderation', 'decisions', onlySuspensions],
+    queryKey: [...DECISIONS_KEY, onlySuspensions],
     enabled: isEnabled,
     fetchPage: (page, signal) => api.get('/moderation/decisions', { query: { onlySuspensions, page }, signal }),
   });
@@ -42,15 +43,19 @@ function keepMergeTargets(entries: Schemas['EntrySummary'][], sourceId: string):
   return entries.filter((entry) => entry.status === 'approved' && entry.id !== sourceId);
 }
 
-export function useLikelyDuplicates(
-  sourceId: string,
-  query: DuplicateQuery,
-): UseQueryResult<Schemas['EntrySummary'][]> {
+/** Lists the approved entries that resemble a pending one. */
+export function useMergeCandidates(entry: Schemas['EntryPreview']): UseQueryResult<Schemas['EntrySummary'][]> {
+  const { id, type, name, nameAr, code, university, countryCode } = entry;
   return useQuery({
-    ...MODERATOR_QUERY_OPTIONS,
-    queryKey: ['moderation', 'duplicates', query],
-    queryFn: ({ signal }) => api.get('/search/duplicates', { query, signal }),
-    select: ({ items }) => keepMergeTargets(items, sourceId),
+    ...buildDuplicatesQuery({
+      type,
+      name,
+      nameAr,
+      code,
+      universityId: university?.id,
+      country: countryCode || undefined,
+    }),
+    select: (entries) => keepMergeTargets(entries, id),
   });
 }
 

@@ -1,5 +1,5 @@
 import type { Schemas } from '../../services/api/types';
-import { queryClient } from '../../services/queryClient';
+import { refreshQueries } from '../../services/queryRefresh';
 import { useSocketEvent } from '../useSocketEvent';
 
 const DECISION_KINDS: Schemas['NotificationKind'][] = [
@@ -15,6 +15,6 @@ const DECISION_KINDS: Schemas['NotificationKind'][] = [
 /** Refetches the account and the open screens when a decision about the user arrives, so it applies at once. */
 export function useDecisionSync(): void {
   useSocketEvent<Schemas['Notification']>('notification:new', ({ kind }) => {
-    if (DECISION_KINDS.includes(kind)) void queryClient.invalidateQueries();
+    if (DECISION_KINDS.includes(kind)) refreshQueries([]);
   });
 }

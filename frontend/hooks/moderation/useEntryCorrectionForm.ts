@@ -1,8 +1,8 @@
 import type { Schemas } from '../../services/api/types';
-import { applyActions } from '../../services/moderation/decisions';
 import { EMPTY_ENTRY, entrySchema, type EntryValues } from '../catalog/entrySchema';
 import { listChanges } from '../catalog/useCorrectionForm';
 import { type DraftForm, useDraftForm } from '../useDraftForm';
+import { applyActions } from './decisionWrites';
 
 /** Sends only the edited fields, so that it does not undo another moderator's change to the others. */
 export function useEntryCorrectionForm(

@@ -6,7 +6,7 @@ import { getErrorMessage, hasErrorCode } from '../../services/api/errors';
 import { limits } from '../../services/api/limits.gen';
 import { reportReasonValues } from '../../services/api/schema.gen';
 import type { Schemas } from '../../services/api/types';
-import { queryClient } from '../../services/queryClient';
+import { refreshQueries } from '../../services/queryRefresh';
 import type { ReportTarget } from '../../stores/moderation/reportSheet';
 import { showToast } from '../../stores/overlays';
 import { type DraftForm, useDraftForm } from '../useDraftForm';
@@ -31,7 +31,7 @@ export function useReportForm({ targetType, targetId }: ReportTarget, onClose: (
       showToast({ message: i18n.t('moderation.report.sent'), tone: 'success' });
       onClose();
       // This report may be the one that hides the item.
-      void queryClient.invalidateQueries();
+      refreshQueries([]);
     },
     onError: (error) => {
       if (hasErrorCode(error, 'unauthenticated')) onClose();

@@ -1,8 +1,14 @@
 import type { Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
 import type { Schemas } from '../../services/api/types';
 import { type Account, callApi, createStudent, signInAs } from './support/accounts';
 import { expect, findText, pressButton, test } from './support/fixtures';
-import { createPost, scrollToCard } from './support/moderation';
+import { scrollToCard } from './support/moderation';
+import { createPost } from './support/posts';
+
+function createSpamPost(author: Account) {
+  return createPost(author, { text: `Essays written for you, order ${randomUUID().slice(0, 8)}` });
+}
 
 async function openPostMenu(page: Page, post: Schemas['Post']) {
   const card = await scrollToCard(page, post.text);
@@ -23,7 +29,7 @@ function suggestProfessor(student: Account, name: string) {
 }
 
 test('a post that three accounts report leaves the timeline and enters the queue', async ({ openApp }) => {
-  const post = await createPost(await createStudent());
+  const post = await createSpamPost(await createStudent());
   await reportPost(await openApp('/', await createStudent()), post);
   await reportPost(await openApp('/', await createStudent()), post);
   const home = await openApp('/', await createStudent());
@@ -56,7 +62,7 @@ test('a suggested professor is corrected, approved and found in search', async (
 });
 
 test("a blocked user's post is gone until they are unblocked", async ({ openApp }) => {
-  const post = await createPost(await createStudent({ displayName: 'Marwan D.' }));
+  const post = await createSpamPost(await createStudent({ displayName: 'Marwan D.' }));
   const page = await openApp('/', await createStudent());
 
   await openPostMenu(page, post);
@@ -75,7 +81,7 @@ test("a blocked user's post is gone until they are unblocked", async ({ openApp 
 
 test('the app is read-only from a suspension until it is reversed', async ({ openApp }) => {
   const author = await createStudent({ displayName: 'Wissam T.' });
-  const post = await createPost(author);
+  const post = await createSpamPost(author);
   await callApi(await createStudent(), 'POST', '/reports', { targetType: 'post', targetId: post.id, reason: 'spam' });
   const moderation = await openApp('/moderation', await signInAs('moderator'));
   const home = await openApp('/', author);

@@ -3,13 +3,14 @@ import type { TFunction } from 'i18next';
 import type { Schemas } from '../../services/api/types';
 import { callApi, createStudent, signInAs } from './support/accounts';
 import { findText, pressButton } from './support/fixtures';
-import { createPost, scrollToCard } from './support/moderation';
+import { scrollToCard } from './support/moderation';
+import { findDemoPostPath } from './support/posts';
 import { defineScenes, type Scene } from './support/scenes';
 
 const AUTHOR_NAME = 'Abdulrahman Mohammed Al-Harbi';
 
 const reportSheet = {
-  path: async () => `/posts/${(await createPost(await createStudent({ displayName: AUTHOR_NAME }))).id}`,
+  path: () => findDemoPostPath('Astronomy club'),
   prepare: openReportSheet,
 } satisfies Partial<Scene>;
 const queue = { account: 'moderator', path: '/moderation' } satisfies Partial<Scene>;
@@ -20,7 +21,7 @@ async function openSection(page: Page, t: TFunction, section: 'entries' | 'corre
 }
 
 async function openReportSheet(page: Page, t: TFunction) {
-  await pressButton(page, t('timeline.postOptions', { name: AUTHOR_NAME }));
+  await pressButton(page, t('timeline.postOptions', { name: 'Maya R.' }));
   await pressButton(page, t('timeline.report'));
   await page.getByText(t('moderation.report.titles.post')).waitFor();
 }

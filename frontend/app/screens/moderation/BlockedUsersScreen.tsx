@@ -13,7 +13,7 @@ import { Text } from '../../../components/ui/Text';
 import { useBlockedUsers } from '../../../hooks/moderation/queries';
 import { formatDate } from '../../../locales/format';
 import type { Schemas } from '../../../services/api/types';
-import { unblockUser } from '../../../services/moderation/report';
+import { unblockUser } from '../../../services/moderation/blocks';
 import { useIsOffline } from '../../../stores/network';
 
 function BlockedUserRow({ user }: { user: Schemas['BlockedUser'] }): ReactElement {
@@ -22,9 +22,9 @@ function BlockedUserRow({ user }: { user: Schemas['BlockedUser'] }): ReactElemen
   const unblock = useMutation({ mutationFn: unblockUser });
 
   return (
-    <View className="flex-row items-center gap-3 border-b border-outline py-3">
+    <View className="flex-row flex-wrap items-center justify-end gap-3 border-b border-outline py-3">
       <Avatar name={user.displayName} size={44} />
-      <View className="flex-1">
+      <View className="min-w-[40%] flex-1">
         <Text variant="label">{user.displayName}</Text>
         <Text variant="caption" tone="muted">
           {t('moderation.block.since', { date: formatDate(user.blockedAt) })}

@@ -1,9 +1,9 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MergeTargetRow } from '../../../components/moderation/MergeTargetRow';
+import { UpdatingIndicator } from '../../../components/search/UpdatingIndicator';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { Header } from '../../../components/ui/Header';
 import { Notice } from '../../../components/ui/Notice';
@@ -13,23 +13,16 @@ import { SearchField } from '../../../components/ui/SearchField';
 import { useMergeTargets } from '../../../hooks/moderation/queries';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { limits } from '../../../services/api/limits.gen';
-import type { Schemas } from '../../../services/api/types';
-import { mergeIfConfirmed } from '../../../services/moderation/decisions';
-import type { MergeSource } from '../../../services/moderation/report';
-import { formatEntryName } from '../../../services/ratings/labels';
+import type { MergeSource } from '../../../services/moderation/merge';
 
 export function MergeEntryScreen({ route: { params: source } }: StaticScreenProps<MergeSource>): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [searchText, setSearchText] = useState(source.name.slice(0, limits.SearchText.maxLength));
-  const query = useMergeTargets(source, useDebouncedValue(searchText));
-  const merge = useMutation({
-    mutationFn: (target: Schemas['EntrySummary']) =>
-      mergeIfConfirmed(source.type, source, { id: target.id, name: formatEntryName(target) }),
-  });
+  const query = useMergeTargets(source, useDebouncedValue(searchText.trim()));
 
-  function startMerge(target: Schemas['EntrySummary']): void {
-    merge.mutate(target, { onSuccess: (isMerged) => isMerged && navigation.isFocused() && navigation.goBack() });
+  function closeScreen(): void {
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   return (
@@ -42,28 +35,32 @@ export function MergeEntryScreen({ route: { params: source } }: StaticScreenProp
           placeholder={t('moderation.merge.search')}
         />
       </View>
-      <PagedList
-        query={query}
-        keyExtractor={(entry) => entry.id}
-        renderItem={({ item }) => (
-          <View className="border-b border-outline py-1">
-            <MergeTargetRow entry={item} onMerge={() => startMerge(item)} />
-          </View>
-        )}
-        ListHeaderComponent={
-          <View className="pb-2">
-            <Notice icon="git-merge" title={source.name} message={t('moderation.merge.explanation')} />
-          </View>
-        }
-        empty={
-          <EmptyState
-            icon="search"
-            title={t('moderation.merge.emptyTitle')}
-            message={t('moderation.merge.emptyMessage')}
-            action={searchText ? { label: t('common.seeAll'), onPress: () => setSearchText('') } : undefined}
-          />
-        }
-      />
+      <View className="flex-1">
+        <PagedList
+          query={query}
+          keyExtractor={(entry) => entry.id}
+          renderItem={({ item }) => (
+            // The key keeps a recycled cell from showing another entry's pending merge.
+            <View key={item.id} className="border-b border-outline py-1">
+              <MergeTargetRow entry={item} source={source} onMerged={closeScreen} />
+            </View>
+          )}
+          ListHeaderComponent={
+            <View className="pb-2">
+              <Notice icon="git-merge" title={source.name} message={t('moderation.merge.explanation')} />
+            </View>
+          }
+          empty={
+            <EmptyState
+              icon="search"
+              title={t('moderation.merge.emptyTitle')}
+              message={t('moderation.merge.emptyMessage')}
+              action={searchText ? { label: t('common.seeAll'), onPress: () => setSearchText('') } : undefined}
+            />
+          }
+        />
+        <UpdatingIndicator query={query} />
+      </View>
     </Screen>
   );
 }

@@ -58,6 +58,16 @@ test('hiding an item removes it from the queue', async () => {
   expect(await screen.findByText('All caught up')).toBeOnTheScreen();
 });
 
+test('a decided item leaves the queue also when the refetch fails', async () => {
+  await renderQueue([reportedPost]);
+  await screen.findByText('Cheap essays');
+  server.onGet('/moderation/queue').networkError();
+
+  await press('Hide');
+
+  expect(await screen.findByText('All caught up')).toBeOnTheScreen();
+});
+
 test('a hidden item can be restored', async () => {
   await renderQueue([{ ...reportedPost, content: buildContent({ isHidden: true }) }]);
 

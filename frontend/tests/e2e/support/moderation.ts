@@ -1,12 +1,4 @@
 import { expect, type Page } from '@playwright/test';
-import { randomUUID } from 'node:crypto';
-import type { Schemas } from '../../../services/api/types';
-import { type Account, callApi } from './accounts';
-
-export function createPost(author: Account) {
-  const text = `Essays written for you, order ${randomUUID().slice(0, 8)}`;
-  return callApi<Schemas['Post']>(author, 'POST', '/posts', { type: 'update', text });
-}
 
 /** Scrolls a virtualized list of cards until it has drawn the one with the text. */
 export async function scrollToCard(page: Page, text: string) {

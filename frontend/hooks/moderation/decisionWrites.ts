@@ -1,30 +1,39 @@
 import { i18n } from '../../locales/i18n';
+import { api } from '../../services/api/client';
+import type { Schemas } from '../../services/api/types';
+import { refreshQueries } from '../../services/queryRefresh';
 import { askConfirmation, showToast } from '../../stores/overlays';
-import { api } from '../api/client';
-import type { Schemas } from '../api/types';
-import { queryClient } from '../queryClient';
+import { updatePagedItems } from '../usePagedQuery';
+import { DECISIONS_KEY, QUEUE_KEY } from './queries';
 
 type ActionRequest = Schemas['ModerationActionRequest'];
 export type ModerationTarget = Pick<ActionRequest, 'targetType' | 'targetId'>;
 
-/** Applies the actions in order, and resolves once the screens show the result. */
+/** Applies the actions in order. A decided item leaves the queue at once, without waiting for a refetch. */
 export async function applyActions(...requests: ActionRequest[]): Promise<void> {
   for (const body of requests) {
     await api.post('/moderation/actions', { body });
     showToast({ message: i18n.t(`moderation.outcomes.${body.action}`), tone: 'success' });
   }
-  await refetchAfterDecision();
+  const decidedIds = requests.filter(({ action }) => action !== 'correct').map(({ targetId }) => targetId);
+  updatePagedItems<Schemas['QueueItem']>(QUEUE_KEY, (items) =>
+    items.filter(({ targetId }) => !decidedIds.includes(targetId)),
+  );
+  refetchAfterDecision();
 }
 
 export async function reverseDecision(id: string): Promise<void> {
   await api.post('/moderation/decisions/{id}/reversal', { path: { id } });
   showToast({ message: i18n.t('moderation.log.reversed'), tone: 'success' });
-  await refetchAfterDecision();
+  updatePagedItems<Schemas['Decision']>(DECISIONS_KEY, (decisions) =>
+    decisions.map((decision) => (decision.id === id ? { ...decision, reversal: undefined } : decision)),
+  );
+  refetchAfterDecision();
 }
 
 /** A decision can change any list, average or search result. */
-function refetchAfterDecision(): Promise<void> {
-  return queryClient.invalidateQueries();
+function refetchAfterDecision(): void {
+  refreshQueries([]);
 }
 
 /** authorName is undefined for the author of a review. */
@@ -42,13 +51,13 @@ export function confirmSuspension(authorName: string | undefined): Promise<boole
   });
 }
 
-type NamedEntry = { id: string; name: string };
+export type MergeOperand = { id: string; name: string };
 
 /** Resolves to whether the merge took place. */
 export async function mergeIfConfirmed(
   type: Schemas['EntryType'],
-  source: NamedEntry,
-  target: NamedEntry,
+  source: MergeOperand,
+  target: MergeOperand,
 ): Promise<boolean> {
   const isConfirmed = await askConfirmation({
     title: i18n.t('moderation.merge.confirmTitle', { name: target.name }),

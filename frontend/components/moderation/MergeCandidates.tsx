@@ -1,31 +1,18 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useLikelyDuplicates } from '../../hooks/moderation/queries';
+import { useMergeCandidates } from '../../hooks/moderation/queries';
 import type { Schemas } from '../../services/api/types';
-import { mergeIfConfirmed } from '../../services/moderation/decisions';
 import { formatEntryName } from '../../services/ratings/labels';
 import { Button } from '../ui/Button';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 import { StatusLabel } from '../ui/StatusLabel';
 import { MergeTargetRow } from './MergeTargetRow';
 
-export function LikelyDuplicates({ entry }: { entry: Schemas['EntryPreview'] }): ReactElement {
+/** The listed entries that a pending one may duplicate. */
+export function MergeCandidates({ entry }: { entry: Schemas['EntryPreview'] }): ReactElement {
   const { t } = useTranslation();
-  const { id, type, name, nameAr, code } = entry;
-  const query = useLikelyDuplicates(id, {
-    type,
-    name,
-    nameAr,
-    code,
-    universityId: entry.university?.id,
-    country: entry.countryCode || undefined,
-  });
-  const merge = useMutation({
-    mutationFn: (target: Schemas['EntrySummary']) =>
-      mergeIfConfirmed(type, { id, name: formatEntryName(entry) }, { id: target.id, name: formatEntryName(target) }),
-  });
+  const query = useMergeCandidates(entry);
 
   if (query.isLoading) {
     return (
@@ -48,7 +35,7 @@ export function LikelyDuplicates({ entry }: { entry: Schemas['EntryPreview'] }):
         <MergeTargetRow
           key={duplicate.id}
           entry={duplicate}
-          onMerge={type === 'university' ? undefined : () => merge.mutate(duplicate)}
+          source={entry.type === 'university' ? undefined : { id: entry.id, name: formatEntryName(entry) }}
         />
       ))}
     </View>

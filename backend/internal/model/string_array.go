@@ -23,15 +23,15 @@ func (array StringArray) Value() (driver.Value, error) {
 	return pq.StringArray(array).Value()
 }
 
-// Dimensions, Index and IndexType implement pgtype.ArrayGetter. Without them pgx parses the result of Value to encode it again.
+// Dimensions is part of pgtype.ArrayGetter, with which pgx encodes a text[] parameter without parsing the result of Value.
 func (array StringArray) Dimensions() []pgtype.ArrayDimension {
 	return []pgtype.ArrayDimension{{Length: int32(len(array)), LowerBound: 1}} //nolint:gosec // PostgreSQL's arrays are shorter.
 }
 
-// Index returns one element.
+// Index is part of pgtype.ArrayGetter.
 func (array StringArray) Index(index int) any { return array[index] }
 
-// IndexType returns a value of the element type.
+// IndexType is part of pgtype.ArrayGetter.
 func (StringArray) IndexType() any { return "" }
 
 // GormDataType tells GORM that the slice is one column, not an association.

@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
 import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
+import { CODE_LENGTH } from '../../utils/account/signInCode';
 import { Field } from '../ui/Field';
 import { Text } from '../ui/Text';
 
-export const CODE_LENGTH = 6;
+/** The hidden text is tiny, so that a tap anywhere puts the caret after it. */
+const INPUT_STYLE = { fontSize: 1, textAlign: 'left', outlineWidth: 0, outlineStyle: 'solid' } as const;
 
 type CodeFieldProps = { code: string; onChangeText: (text: string) => void; error?: string };
 
@@ -36,7 +38,7 @@ export function CodeField({ code, onChangeText, error }: CodeFieldProps): ReactE
           autoComplete="one-time-code"
           keyboardAppearance={isDark ? 'dark' : 'light'}
           selectionColor={colors.background}
-          style={[StyleSheet.absoluteFill, { color: colors.background, outlineWidth: 0, outlineStyle: 'solid' }]}
+          style={[StyleSheet.absoluteFill, INPUT_STYLE, { color: colors.background }]}
         />
         <View aria-hidden className="flex-row gap-2" style={{ direction: 'ltr', pointerEvents: 'none' }}>
           {Array.from({ length: CODE_LENGTH }, (_, index) => (

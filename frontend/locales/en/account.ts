@@ -8,7 +8,7 @@ export const account = {
   or: 'or',
   google: 'Continue with Google',
   codeTitle: 'Check your e-mail',
-  codeSubtitle: 'Enter the 6-digit code that we sent to',
+  codeSubtitle: 'Enter the 6-digit code sent to',
   code: 'Code',
   codeHint: 'It works for 10 minutes.',
   resend: 'Send a new code',

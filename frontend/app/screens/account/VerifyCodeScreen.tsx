@@ -2,7 +2,7 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccountIntro } from '../../../components/account/AccountIntro';
-import { CODE_LENGTH, CodeField } from '../../../components/account/CodeField';
+import { CodeField } from '../../../components/account/CodeField';
 import { Button } from '../../../components/ui/Button';
 import { Header } from '../../../components/ui/Header';
 import { ScrollScreen } from '../../../components/ui/ScrollScreen';
@@ -12,9 +12,9 @@ import { useSendCode, useVerifyCode } from '../../../hooks/account/useSignIn';
 import { getErrorMessage, showError } from '../../../services/api/errors';
 import { showToast } from '../../../stores/overlays';
 import { MAX_COMPACT_FONT_SCALE } from '../../../theme/typography';
-import { toAsciiDigits } from '../../../utils/text';
+import { CODE_LENGTH, parseCodeInput } from '../../../utils/account/signInCode';
 
-const RESEND_DELAY_MS = 31_000;
+const RESEND_DELAY_MS = 30_000;
 
 export function VerifyCodeScreen({ route }: StaticScreenProps<{ email: string }>): ReactElement {
   const { t } = useTranslation();
@@ -27,7 +27,7 @@ export function VerifyCodeScreen({ route }: StaticScreenProps<{ email: string }>
 
   function changeCode(text: string): void {
     if (verifyCode.isPending) return;
-    const digits = toAsciiDigits(text).replace(/\D/g, '').slice(0, CODE_LENGTH);
+    const digits = parseCodeInput(text, code);
     setCode(digits);
     if (digits === code) return;
     if (digits.length === CODE_LENGTH) verifyCode.mutate(digits);

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { I18nManager, View } from 'react-native';
+import { I18nManager, StatusBar, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 import { showMenu } from '../../stores/overlays';
 import { buildColorVariables, useTheme } from '../../theme/ThemeProvider';
@@ -131,7 +131,7 @@ export function Select<Value extends string>({
           backgroundColor={isSearchable ? 'rgba(0, 0, 0, 0.5)' : undefined}
           autoScroll={false}
           inverted={false}
-          flatListProps={{ accessibilityLabel: undefined }}
+          flatListProps={{ accessibilityLabel: undefined, keyboardDismissMode: 'on-drag' }}
           fontFamily={getFontFamily(pillIcon ? 'medium' : 'regular', isRtl || hasArabic(shownText))}
           activeColor={colors.outline}
           style={{
@@ -141,6 +141,8 @@ export function Select<Value extends string>({
             backgroundColor: colors.surface,
           }}
           containerStyle={{
+            // The library adds Android's status bar to a position that, edge to edge, already includes it.
+            top: -(StatusBar.currentHeight ?? 0),
             ...(isSearchable && { width: 300, height: 420 }),
             borderRadius: 14,
             borderColor: colors.outline,

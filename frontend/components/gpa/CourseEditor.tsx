@@ -33,11 +33,16 @@ function NewCourseButtons({
   const isFinished = hasCourses && name.trim() === '' && grade === '';
   return (
     <View className="flex-row gap-3">
-      <Button variant="secondary" label={t('gpa.course.addAnother')} onPress={saveAndContinue} className="flex-1" />
+      <Button
+        variant="secondary"
+        label={t('gpa.course.addAnother')}
+        onPress={saveAndContinue}
+        className="shrink grow"
+      />
       <Button
         label={t(isFinished ? 'common.done' : 'common.save')}
         onPress={isFinished ? navigation.goBack : saveAndClose}
-        className="flex-1"
+        className="min-w-[40%] grow"
       />
     </View>
   );

@@ -103,7 +103,7 @@ export const gpa = {
     pending_one: '{{count}} edit to sync',
     pending_other: '{{count}} edits to sync',
     failed: 'Not synced',
-    deviceOnly: 'On this phone only',
+    deviceOnly: 'On this phone',
     notFetched: "Your account's terms haven't loaded yet. Anything you add now will be added to them.",
     writeFailed: "Your latest edits couldn't be saved on this phone. Free up some space before you close Zameel.",
     readFailed: "Your grades couldn't be read from this phone. Try again, or update Zameel.",

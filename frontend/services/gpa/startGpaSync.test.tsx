@@ -121,7 +121,7 @@ test('sign-out removes the record from the device', async () => {
 test("an accepted import moves the guest's terms to the account", async () => {
   const gpaServer = mockGpaApi(buildRecord([buildTerm([])]));
   await renderApp('Gpa');
-  await screen.findByText('On this phone only');
+  await screen.findByText('On this phone');
   await addTerm('Spring 2027');
   await act(() => startSession('new-token', user));
 
@@ -134,7 +134,7 @@ test("an accepted import moves the guest's terms to the account", async () => {
 test("an import does not count a term that the guest's starting GPA covers", async () => {
   mockGpaApi(buildRecord([buildTerm([buildCourse('C', 10)])]));
   await renderApp('Gpa');
-  await screen.findByText('On this phone only');
+  await screen.findByText('On this phone');
   await act(() => editGpa({ type: 'update_settings', settings: { starting: { gpa: 3, credits: 20, scale: '4.0' } } }));
   await act(() => startSession('new-token', user));
   fireEvent.press(await findImportConfirmation());

@@ -88,6 +88,25 @@ test("a guest's term joins an account that already has terms", async ({ openApp 
   await expect(findGauge(await openApp('/gpa', account), '3.60')).toBeVisible();
 });
 
+test("a term that the account's starting GPA covers is imported without being counted", async ({ openApp }) => {
+  const starting = { gpa: 3, credits: 20, scale: '4.0' } as const;
+  const account = await createStudentWithTerms([], [{ type: 'update_settings', settings: { starting } }]);
+  const page = await openApp('/gpa');
+  await startTerm(page, 'Fall 2026');
+  await fillCourse(page, 'Chemistry', '3', 'A');
+  await pressButton(page, 'Save');
+  await findGauge(page, '4.00').waitFor();
+  await page.goto('/sign-in');
+  await signInWithCode(page, account.user.email);
+  await pressButton(page, 'Add to my account');
+
+  await pressButton(page, 'Up to and including Fall 2026');
+
+  const secondDevice = await openApp('/gpa', account);
+  await findText(secondDevice, 'Chemistry').waitFor();
+  await expect(findGauge(secondDevice, '3.00')).toBeVisible();
+});
+
 test('a cold link to the GPA needs one request', async ({ openApp }) => {
   const page = await openApp('about:blank', await createStudentWithTerms([FALL_TERM]));
   await answerOnlyInParallel(page, ['/gpa/terms']);

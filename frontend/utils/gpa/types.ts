@@ -6,7 +6,6 @@ export type GpaRecord = Schemas['GpaRecord'];
 export type GpaTerm = Schemas['GpaTerm'];
 export type GpaCourse = Schemas['GpaCourse'];
 export type GpaFigure = Schemas['GpaFigure'];
-export type GpaOperation = Schemas['GpaOperation'];
 export type GpaCourseChange = Schemas['GpaCourseChange'];
 export type GpaSettingsChange = Schemas['GpaSettingsChange'];
 export type GpaBatchResult = Schemas['GpaBatchResult'];

@@ -13,7 +13,7 @@ export function connectGpaServer(account: Account): GpaServer {
   };
 }
 
-export function sendGpaEdits(account: Account, edits: GpaEdit[]) {
+function sendGpaEdits(account: Account, edits: GpaEdit[]) {
   return connectGpaServer(account).sendEdits(edits.map((edit) => ({ ...edit, id: randomUUID() })));
 }
 

@@ -5,22 +5,14 @@ import (
 	"cmp"
 	"context"
 	"crypto/rand"
-	"crypto/sha256"
 	"fmt"
-	"io/fs"
 	"net/url"
 	"os"
 	"strings"
-	"sync"
 	"testing"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/require"
-
-	"zameel/internal/config"
-	"zameel/internal/database"
-	"zameel/internal/platform"
-	"zameel/migrations"
 )
 
 // GetRedisURL returns REDIS_URL or its local default.
@@ -67,12 +59,16 @@ func RunAsAdmin(ctx context.Context, run func(admin *pgx.Conn) error) error {
 
 // CreateIfMissing creates the named database unless it exists.
 func CreateIfMissing(ctx context.Context, admin *pgx.Conn, name string) error {
-	var exists bool
-	if err := admin.QueryRow(ctx, "SELECT count(*) > 0 FROM pg_database WHERE datname = $1", name).Scan(&exists); err != nil || exists {
+	if exists, err := hasDatabase(ctx, admin, name); err != nil || exists {
 		return err
 	}
 	_, err := admin.Exec(ctx, "CREATE DATABASE "+pgx.Identifier{name}.Sanitize()+" TEMPLATE template0 ENCODING 'UTF8'")
 	return err
+}
+
+func hasDatabase(ctx context.Context, admin *pgx.Conn, name string) (exists bool, err error) {
+	err = admin.QueryRow(ctx, "SELECT count(*) > 0 FROM pg_database WHERE datname = $1", name).Scan(&exists)
+	return exists, err
 }
 
 // Drop drops the named database if it exists.
@@ -104,49 +100,4 @@ func Create(t testing.TB, options string) string {
 	databaseURL, err := BuildURL(name)
 	require.NoError(t, err)
 	return databaseURL
-}
-
-// prepareTemplate migrates one template database per version of the migrations. Test processes
-// share it, under an advisory lock that ends with the admin connection.
-var prepareTemplate = sync.OnceValues(func() (string, error) {
-	ctx := context.Background()
-	migrationsHash, err := hashMigrations()
-	if err != nil {
-		return "", err
-	}
-	name := fmt.Sprintf("zameel_template_%x", migrationsHash[:8])
-	return name, RunAsAdmin(ctx, func(admin *pgx.Conn) error {
-		if _, err := admin.Exec(ctx, "SELECT pg_advisory_lock(hashtext($1))", name); err != nil {
-			return err
-		}
-		if err := CreateIfMissing(ctx, admin, name); err != nil {
-			return err
-		}
-		templateURL, err := BuildURL(name)
-		if err != nil {
-			return err
-		}
-		db, err := database.Open(ctx, config.Database{DatabaseURL: templateURL, DatabasePoolSize: 2}, platform.Now)
-		if err != nil {
-			return err
-		}
-		defer database.Close(db)
-		return database.Migrate(ctx, db)
-	})
-})
-
-func hashMigrations() ([]byte, error) {
-	fileNames, err := fs.Glob(migrations.Files, "*.sql")
-	if err != nil {
-		return nil, err
-	}
-	hash := sha256.New()
-	for _, fileName := range fileNames {
-		content, err := migrations.Files.ReadFile(fileName)
-		if err != nil {
-			return nil, err
-		}
-		hash.Write(content)
-	}
-	return hash.Sum(nil), nil
 }

@@ -21,6 +21,31 @@ linters:
             - { pkg: github.com/gin-gonic/gin, desc: only httpapi imports Gin }
             - { pkg: zameel/internal/httpapi, desc: httpapi imports the features }
             - { pkg: zameel/internal/jobs, desc: features declare platform.Task values }
+        features-use-adapters-through-platform:
+          files: ['**/internal/**', '!**/internal/httpapi/**', '!**/internal/app/**', '!$test']
+          deny:
+            - { pkg: zameel/internal/realtime, desc: use platform.EventPublisher }
+            - { pkg: zameel/internal/mail, desc: use platform.MailSender }
+            - { pkg: zameel/internal/googleauth, desc: use platform.GoogleVerifier }
+            - { pkg: zameel/internal/ratelimit, desc: the contract declares the rate limits }
+        infrastructure-imports-no-feature:
+          files:
+            - '**/internal/{apperror,config,database,googleauth,jobs,mail,pagetoken,platform,ratelimit,realtime,validation}/**'
+            - '**/internal/{entrytext,isbn,textnorm}/**'
+            - '!$test'
+          list-mode: lax
+          allow:
+            - zameel/internal/apperror
+            - zameel/internal/config
+            - zameel/internal/pagetoken
+            - zameel/internal/platform
+            - zameel/internal/textnorm
+          deny:
+            - { pkg: zameel/internal, desc: the features import these packages }
+        only-openaichat-imports-the-sdk:
+          files: ['!**/internal/assistant/openaichat/**']
+          deny:
+            - { pkg: github.com/openai/openai-go, desc: use openaichat.Client }
         only-jobs-imports-asynq:
           files: ['!**/internal/jobs/**']
           deny:

@@ -65,8 +65,7 @@ func validateCorrection(tx *gorm.DB, viewer *model.User, request api.CorrectionR
 }
 
 // GetCorrections returns the corrections with the given IDs, by ID, each compared with its entry's
-// current values. It runs at most four statements. Open corrections are listed with
-// `SELECT id FROM corrections WHERE status = 'open' ORDER BY created_at, id`, which has an index.
+// current values. It runs at most four statements.
 func GetCorrections(db *gorm.DB, ids []string) (map[string]api.Correction, error) {
 	var rows []model.Correction
 	if err := db.Where("id IN ?", ids).Find(&rows).Error; err != nil {

@@ -1,4 +1,4 @@
-// Package deletion implements the counts, the export and the deletion of an account's data.
+// Package deletion implements the export and the deletion of an account's data.
 package deletion
 
 import (

@@ -29,3 +29,8 @@ func (server *Server) UpdateMe(ctx context.Context, request UpdateMeRequestObjec
 	profile, err := server.accounts.UpdateProfile(ctx, getViewer(ctx), *request.Body)
 	return UpdateMe200JSONResponse(profile), err
 }
+
+func (server *Server) GetMyCounts(ctx context.Context, _ GetMyCountsRequestObject) (GetMyCountsResponseObject, error) {
+	counts, err := server.accounts.CountContent(ctx, getViewer(ctx))
+	return GetMyCounts200JSONResponse(counts), err
+}

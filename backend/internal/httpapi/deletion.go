@@ -16,8 +16,3 @@ func (server *Server) ExportMyData(ctx context.Context, _ ExportMyDataRequestObj
 	export, err := server.deletions.ExportData(ctx, getViewer(ctx))
 	return ExportMyData200JSONResponse(export), err
 }
-
-func (server *Server) GetMyCounts(ctx context.Context, _ GetMyCountsRequestObject) (GetMyCountsResponseObject, error) {
-	counts, err := server.deletions.CountContent(ctx, getViewer(ctx))
-	return GetMyCounts200JSONResponse(counts), err
-}

@@ -53,7 +53,6 @@ func TestTurningNotificationsOffStopsOnlyThePush(t *testing.T) {
 	f := newFixture(t)
 	f.recipient.Patch("/me", testserver.JSON{"hasNotifications": false}).RequireSuccess()
 	socket := f.recipient.OpenSocket()
-	socket.ReadPendingEvents()
 	f.sendMessage("hello")
 
 	assert.Empty(t, f.Pushes.ListPushes(f.recipient.User.ID))
@@ -64,7 +63,6 @@ func TestTurningNotificationsOffStopsOnlyThePush(t *testing.T) {
 func TestProductionPushSenderAlertsOverTheSocket(t *testing.T) {
 	f := newFixture(t, removePushSender)
 	socket := f.recipient.OpenSocket()
-	socket.ReadPendingEvents()
 	f.sendMessage("hello")
 
 	expected := api.PushAlert{Title: f.actor.User.DisplayName, Body: "hello"}

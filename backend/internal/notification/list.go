@@ -14,12 +14,14 @@ import (
 // maxUnreadCount bounds the cost of the count. Badges show "99+".
 const maxUnreadCount = 100
 
-// detailColumns has no excerpt for a review: on a lock screen, its text would identify the author.
+const maxExcerptLength = 140
+
+// detailColumns has no text for a review: on a lock screen, it would identify the author.
 const detailColumns = `
 	notifications.id, notifications.kind, notifications.subject_type, notifications.target_type, notifications.target_id,
 	notifications.is_read, notifications.created_at, notifications.actor_id,
 	coalesce((SELECT display_name FROM users WHERE id = notifications.actor_id), '') AS actor_name,
-	left(coalesce(
+	coalesce(
 		(SELECT text FROM messages WHERE id = notifications.message_id),
 		(SELECT text FROM comments WHERE id = notifications.comment_id),
 		(SELECT text FROM posts WHERE id = notifications.post_id),
@@ -27,7 +29,7 @@ const detailColumns = `
 		(SELECT name FROM universities WHERE id = notifications.university_id),
 		(SELECT name FROM professors WHERE id = notifications.professor_id),
 		(SELECT code || ' ' || title FROM courses WHERE id = notifications.course_id),
-		''), 140) AS excerpt`
+		'') AS subject_text`
 
 // visibleCondition leaves out another user's action once that user is blocked or its subject is hidden.
 // As a chain of ANDs its selectivity is underestimated, and PostgreSQL sorts all of the user's rows.
@@ -50,18 +52,27 @@ type notificationRow struct {
 	CreatedAt   time.Time
 	ActorID     *string
 	ActorName   string
-	Excerpt     string
+	SubjectText string
 }
 
 func (row notificationRow) toNotification() api.Notification {
 	notification := api.Notification{
 		ID: row.ID, Kind: row.Kind, SubjectType: row.SubjectType, TargetType: row.TargetType, TargetID: row.TargetID,
-		Excerpt: row.Excerpt, IsRead: row.IsRead, CreatedAt: row.CreatedAt,
+		Excerpt: buildExcerpt(row.SubjectText), IsRead: row.IsRead, CreatedAt: row.CreatedAt,
 	}
 	if row.ActorID != nil {
 		notification.Actor = &api.UserSummary{ID: *row.ActorID, DisplayName: row.ActorName}
 	}
 	return notification
+}
+
+// buildExcerpt returns at most maxExcerptLength code points, the last an ellipsis if text is longer.
+func buildExcerpt(text string) string {
+	characters := []rune(text)
+	if len(characters) <= maxExcerptLength {
+		return text
+	}
+	return string(characters[:maxExcerptLength-1]) + "…"
 }
 
 var notificationOrder = pagetoken.NewestFirst[notificationRow]{

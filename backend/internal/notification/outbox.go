@@ -87,13 +87,14 @@ func (outbox *Outbox) Deliver(ctx context.Context) {
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), deliveryTimeout)
 	defer cancel()
 	for _, row := range outbox.rows {
-		outbox.service.Events.PublishToUsers(ctx, []string{row.UserID}, "notification:new", row.Notification.toNotification())
+		notification := row.Notification.toNotification()
+		outbox.service.Events.PublishToUsers(ctx, []string{row.UserID}, "notification:new", notification)
 		if !row.HasNotifications {
 			continue
 		}
-		title := row.Notification.ActorName + pushTitles[row.Notification.Kind]
-		if err := outbox.service.Push.Send(ctx, row.UserID, title, row.Notification.Excerpt); err != nil {
-			slog.ErrorContext(ctx, "alert not sent", "kind", row.Notification.Kind, "error", err)
+		title := row.Notification.ActorName + pushTitles[notification.Kind]
+		if err := outbox.service.Push.Send(ctx, row.UserID, title, notification.Excerpt); err != nil {
+			slog.ErrorContext(ctx, "alert not sent", "kind", notification.Kind, "error", err)
 		}
 	}
 }

@@ -76,11 +76,11 @@ func TestCommentNotificationOpensThePost(t *testing.T) {
 	assert.Equal(t, f.postID, listNotifications(f.recipient)[0].TargetID)
 }
 
-func TestExcerptHasAtMost140Characters(t *testing.T) {
+func TestLongTextIsCutTo140CharactersWithAnEllipsis(t *testing.T) {
 	f := newFixture(t)
 	f.addComment(f.actor, strings.Repeat("م", 500))
 
-	assert.Equal(t, strings.Repeat("م", 140), listNotifications(f.recipient)[0].Excerpt)
+	assert.Equal(t, strings.Repeat("م", 139)+"…", listNotifications(f.recipient)[0].Excerpt)
 }
 
 func TestOwnCommentDoesNotNotify(t *testing.T) {

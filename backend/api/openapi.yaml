@@ -3280,7 +3280,7 @@ components:
           $ref: "#/components/schemas/UserSummary"
         excerpt:
           type: string
-          description: The first 140 characters of the subject's text or name. Empty for a review.
+          description: The subject's text or name, cut to 140 characters with an ellipsis. Empty for a review.
         isRead:
           type: boolean
         createdAt:

@@ -84,7 +84,7 @@ components:
         targetType: { $ref: '#/components/schemas/NotificationTargetType' }
         targetId: { $ref: '#/components/schemas/Id' }
         actor: { $ref: '#/components/schemas/UserSummary' }
-        excerpt: { type: string, description: "The first 140 characters of the subject's text or name. Empty for a review." }
+        excerpt: { type: string, description: "The subject's text or name, cut to 140 characters with an ellipsis. Empty for a review." }
         isRead: { type: boolean }
         createdAt: { type: string, format: date-time }
     NotificationPage:

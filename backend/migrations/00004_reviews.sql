@@ -35,6 +35,11 @@ CREATE INDEX reviews_course_newest ON reviews (course_id, target_id, created_at,
 CREATE INDEX reviews_course_helpful ON reviews (course_id, target_id, helpful_count, created_at, id) WHERE course_id IS NOT NULL;
 CREATE INDEX reviews_course_highest ON reviews (course_id, target_id, score_thirds, created_at, id) WHERE course_id IS NOT NULL;
 CREATE INDEX reviews_course_lowest ON reviews (course_id, target_id, (-score_thirds), created_at, id) WHERE course_id IS NOT NULL;
+CREATE INDEX reviews_verified_newest ON reviews (target_id, created_at, id) WHERE status = 'visible' AND is_verified;
+CREATE INDEX reviews_verified_helpful ON reviews (target_id, helpful_count, created_at, id) WHERE status = 'visible' AND is_verified;
+CREATE INDEX reviews_verified_highest ON reviews (target_id, score_thirds, created_at, id) WHERE status = 'visible' AND is_verified;
+CREATE INDEX reviews_verified_lowest ON reviews (target_id, (-score_thirds), created_at, id) WHERE status = 'visible' AND is_verified;
+CREATE INDEX reviews_author ON reviews (author_id, created_at, id);
 
 -- A hidden or reported review that its author deleted. The author's next review of the target
 -- takes this id and status, and so keeps the reports and the moderator's decision.
@@ -138,38 +143,39 @@ CREATE UNLOGGED TABLE stat_changes (
     transaction_id   xid8 NOT NULL DEFAULT pg_current_xact_id(),
     is_first_row     boolean NOT NULL,
     target_id        uuid NOT NULL,
-    -- 1 adds a review and -1 removes one; 0 only refreshes the columns copied from the entry.
+    -- 1 adds a review and -1 removes one; 0 changes no total.
     weight           integer NOT NULL,
     scores           jsonb,
     score_thirds     integer,
     course_id        uuid,
     term             text,
-    grade            text,
     would_take_again boolean,
-    tags             text[]
+    tags             text[],
+    review_id        uuid
 );
 CREATE INDEX stat_changes_transaction ON stat_changes (transaction_id);
 
 -- +goose StatementBegin
+-- A hidden review is queued with weight 0, because its row of review_grades follows it too.
 CREATE FUNCTION queue_review_changes() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
     IF TG_OP = 'UPDATE' THEN
-        PERFORM target_id, scores, course_id, term, grade, would_take_again, tags, status FROM old_rows
+        PERFORM id, target_id, scores, course_id, term, grade, would_take_again, tags, status FROM old_rows
         EXCEPT ALL
-        SELECT target_id, scores, course_id, term, grade, would_take_again, tags, status FROM new_rows;
+        SELECT id, target_id, scores, course_id, term, grade, would_take_again, tags, status FROM new_rows;
         IF NOT FOUND THEN
             RETURN NULL;
         END IF;
     END IF;
     IF TG_OP <> 'INSERT' THEN
-        INSERT INTO stat_changes (is_first_row, target_id, weight, scores, score_thirds, course_id, term, grade, would_take_again, tags)
-        SELECT row_number() OVER () = 1, target_id, -1, scores, score_thirds, course_id, term, grade, would_take_again, tags
-        FROM old_rows WHERE status = 'visible';
+        INSERT INTO stat_changes (is_first_row, review_id, target_id, weight, scores, score_thirds, course_id, term, would_take_again, tags)
+        SELECT row_number() OVER () = 1, id, target_id, -(status = 'visible')::int, scores, score_thirds, course_id, term, would_take_again, tags
+        FROM old_rows;
     END IF;
     IF TG_OP <> 'DELETE' THEN
-        INSERT INTO stat_changes (is_first_row, target_id, weight, scores, score_thirds, course_id, term, grade, would_take_again, tags)
-        SELECT row_number() OVER () = 1, target_id, 1, scores, score_thirds, course_id, term, grade, would_take_again, tags
-        FROM new_rows WHERE status = 'visible';
+        INSERT INTO stat_changes (is_first_row, review_id, target_id, weight, scores, score_thirds, course_id, term, would_take_again, tags)
+        SELECT row_number() OVER () = 1, id, target_id, (status = 'visible')::int, scores, score_thirds, course_id, term, would_take_again, tags
+        FROM new_rows;
     END IF;
     RETURN NULL;
 END $$;
@@ -189,7 +195,7 @@ BEGIN
     IF target_ids = '{}' THEN
         RETURN NULL;
     END IF;
-    -- A target's entry_stats row also guards its facet_stats rows.
+    -- A target's entry_stats row also guards its rows of facet_stats and review_grades.
     PERFORM FROM entry_stats WHERE target_id = ANY (target_ids) ORDER BY target_id FOR UPDATE;
 
     INSERT INTO facet_stats AS stats
@@ -198,8 +204,7 @@ BEGIN
     FROM stat_changes change, LATERAL (
         VALUES ('star', round(change.score_thirds / 3.0)::text, change.score_thirds),
                ('course', course_id::text, change.score_thirds),
-               ('term', term, change.score_thirds),
-               ('grade', left(grade, 1), change.score_thirds)
+               ('term', term, change.score_thirds)
         UNION ALL SELECT 'tag', tag, change.score_thirds FROM unnest(tags) tag
         UNION ALL SELECT 'dimension', key, 3 * value::int FROM jsonb_each(scores - '{quality,rating,difficulty}'::text[])
     ) facet (name, value, score_thirds)
@@ -210,6 +215,8 @@ BEGIN
         score_thirds_sum = stats.score_thirds_sum + excluded.score_thirds_sum,
         difficulty_sum = stats.difficulty_sum + excluded.difficulty_sum,
         take_again_count = stats.take_again_count + excluded.take_again_count;
+    PERFORM update_grade_batches(ARRAY(
+        SELECT DISTINCT review_id FROM stat_changes WHERE transaction_id = NEW.transaction_id AND review_id IS NOT NULL));
     DELETE FROM facet_stats WHERE target_id = ANY (target_ids) AND review_count = 0;
 
     WITH changes AS (

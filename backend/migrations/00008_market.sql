@@ -28,6 +28,7 @@ CREATE TABLE listings (
 CREATE INDEX listings_newest ON listings (created_at, id);
 CREATE INDEX listings_university ON listings (university_id, created_at, id);
 CREATE INDEX listings_seller ON listings (seller_id, created_at, id);
+CREATE INDEX listings_currency ON listings (currency, created_at, id);
 CREATE INDEX listings_course ON listings (university_id, course_code_key, created_at, id) WHERE course_code_key <> '';
 -- Without fastupdate, a search never scans a pending list.
 CREATE INDEX listings_search ON listings USING gin (search_terms) WITH (fastupdate = off);

@@ -1,5 +1,5 @@
 import { type ReactElement, useCallback, useEffect, useEffectEvent } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { type Turn, useTurns } from '../../hooks/assistant/queries';
 import { useQuestionForm } from '../../hooks/assistant/useQuestionForm';
 import { QueryFallback } from '../ui/QueryFallback';
@@ -60,7 +60,13 @@ export function Conversation({ header, starter, onChangeStarter }: ConversationP
         />
       );
     }
-    if (!history.data) return <QueryFallback query={history} skeleton={<ConversationSkeleton />} />;
+    if (!history.data) {
+      return (
+        <ScrollView contentContainerClassName="grow">
+          <QueryFallback query={history} skeleton={<ConversationSkeleton />} />
+        </ScrollView>
+      );
+    }
     return <Welcome>{form.text === '' && <StarterQuestions onAsk={onChangeStarter} />}</Welcome>;
   }
 

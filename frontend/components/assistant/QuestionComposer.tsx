@@ -7,6 +7,7 @@ import type { QuestionForm } from '../../hooks/assistant/useQuestionForm';
 import { getErrorMessage, hasErrorCode } from '../../services/api/errors';
 import { limits } from '../../services/api/limits.gen';
 import { useIsOffline } from '../../stores/network';
+import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
 import { Button } from '../ui/Button';
 import { MessageInput } from '../ui/MessageInput';
 import { Notice } from '../ui/Notice';
@@ -21,7 +22,7 @@ function ComposerNotice({ form }: { form: QuestionForm }): ReactElement | null {
   if (form.error && !isRefusedAtLimit) {
     return (
       <Notice icon="alert-circle" tone="danger" message={getErrorMessage(form.error)}>
-        <Button variant="link" label={t('common.retry')} onPress={form.submit} className="-mb-3" />
+        <Button variant="link" label={t('common.retry')} onPress={form.submit} />
       </Notice>
     );
   }
@@ -52,7 +53,13 @@ export function QuestionComposer({
         isDisabled={isReadOnly || isWaiting}
       />
       {hasDisclaimer && (
-        <Text variant="small" tone="muted" align="center" maxFontSizeMultiplier={1.4} className="-mb-1">
+        <Text
+          variant="small"
+          tone="muted"
+          align="center"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          className="-mb-1"
+        >
           {t('assistant.disclaimer')}
         </Text>
       )}

@@ -4,6 +4,7 @@ import { Text, type TextStyle, View, type ViewStyle } from 'react-native';
 import { Renderer } from 'react-native-marked';
 import { showError } from '../../services/api/errors';
 import { addDirectionMarks } from '../../utils/direction';
+import { ReplyTable } from './ReplyTable';
 
 const WEB_URL = /^https?:\/\//i;
 const LEFT_TO_RIGHT_ISOLATE = '\u2066';
@@ -81,9 +82,10 @@ export class ReplyRenderer extends Renderer {
     );
   }
 
-  override table(header: ReactNode[][], rows: ReactNode[][][], ...styles: (ViewStyle | undefined)[]): ReactNode {
-    const renderCells = (cells: ReactNode[][]): ReactNode[][] =>
-      (this.isMirrored ? [...cells].reverse() : cells).map((cell) => [this.text(cell)]);
-    return <View key={this.getKey()}>{super.table(renderCells(header), rows.map(renderCells), ...styles)}</View>;
+  /** The library sizes its columns from the window, which is wider than a reply on a large screen. */
+  override table(header: ReactNode[][], rows: ReactNode[][][]): ReactNode {
+    const renderCells = (cells: ReactNode[][]): ReactNode[] =>
+      (this.isMirrored ? [...cells].reverse() : cells).map((cell) => this.text(cell));
+    return <ReplyTable key={this.getKey()} header={renderCells(header)} rows={rows.map(renderCells)} />;
   }
 }

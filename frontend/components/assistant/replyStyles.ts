@@ -47,7 +47,5 @@ export function createReplyStyles({
     codeText: { ...code, textAlign: getTextAlign(false), writingDirection: 'ltr' },
     blockquote: { ...block, paddingLeft: block.padding, borderLeftWidth: 0, opacity: 1 },
     hr: { borderBottomColor: colors.outline },
-    table: { borderColor: colors.outline },
-    tableCell: { padding: 8 },
   };
 }

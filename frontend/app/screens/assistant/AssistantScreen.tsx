@@ -8,6 +8,7 @@ import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { TabHeader } from '../../../components/ui/Header';
 import { Screen } from '../../../components/ui/Screen';
+import { ScrollScreen } from '../../../components/ui/ScrollScreen';
 import { useTurns } from '../../../hooks/assistant/queries';
 import { useServerConfig } from '../../../hooks/useServerConfig';
 import { openSignIn } from '../../../services/account/access';
@@ -16,13 +17,13 @@ import { useUser } from '../../../stores/session';
 function Unavailable({ header }: { header: ReactElement }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen header={header}>
+    <ScrollScreen header={header}>
       <EmptyState
         icon="moon"
         title={t('assistant.unavailableTitle')}
         message={t('assistant.errors.assistant_unavailable')}
       />
-    </Screen>
+    </ScrollScreen>
   );
 }
 

@@ -6,6 +6,7 @@ import { runAsStudent } from '../../services/account/access';
 import type { Schemas } from '../../services/api/types';
 import { confirmBlock, openReportSheet } from '../../services/moderation/report';
 import { type MenuAction, showMenu } from '../../stores/overlays';
+import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
 import { ListingRow } from '../market/ListingRow';
 import { SellerRating } from '../market/SellerRating';
 import { Avatar } from '../ui/Avatar';
@@ -64,7 +65,7 @@ export function ChatHeader({ chat }: { chat: Chat }): ReactElement {
         <View className="flex-row items-center gap-3 ps-1">
           <Avatar name={peer?.displayName ?? ''} />
           <View className="flex-1">
-            <Text variant="label" role="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            <Text variant="label" role="heading" numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
               {peer?.displayName ?? t('chat.deletedUser')}
             </Text>
             {peer?.id === chat.sellerId && <SellerRating seller={peer} />}

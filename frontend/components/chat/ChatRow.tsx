@@ -8,6 +8,7 @@ import { formatCount } from '../../locales/format';
 import type { Schemas } from '../../services/api/types';
 import { outbox$ } from '../../stores/chat/outbox';
 import { useUser } from '../../stores/session';
+import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
 import { joinDetails } from '../../utils/text';
 import { Avatar } from '../ui/Avatar';
 import { Icon } from '../ui/Icon';
@@ -81,7 +82,13 @@ export const ChatRow = memo(function ChatRow({ chat }: { chat: Schemas['Chat'] }
           </View>
           {isUnread && (
             <View className="min-w-5 rounded-full bg-accent px-1.5 py-px">
-              <Text variant="small" weight="bold" tone="onAccent" align="center" maxFontSizeMultiplier={1.2}>
+              <Text
+                variant="small"
+                weight="bold"
+                tone="onAccent"
+                align="center"
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              >
                 {formatCount(unreadCount)}
               </Text>
             </View>

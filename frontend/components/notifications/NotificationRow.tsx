@@ -67,7 +67,13 @@ export const NotificationRow = memo(function NotificationRow({ notification }: R
       <View className="flex-1 gap-0.5">
         <Text weight={isRead ? 'regular' : 'semibold'}>{title}</Text>
         {excerpt ? (
-          <Text variant="caption" tone={isRead ? 'muted' : 'foreground'} align="content" numberOfLines={2}>
+          <Text
+            variant="caption"
+            tone={isRead ? 'muted' : 'foreground'}
+            align="content"
+            numberOfLines={2}
+            className="max-w-full self-start"
+          >
             {excerpt}
           </Text>
         ) : null}

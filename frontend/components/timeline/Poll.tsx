@@ -2,6 +2,7 @@ import { useSelector } from '@legendapp/state/react';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { formatCount } from '../../locales/format';
 import type { Schemas } from '../../services/api/types';
 import { refreshPost } from '../../services/timeline/posts';
 import { now$ } from '../../stores/timeline/clock';
@@ -47,7 +48,9 @@ export function Poll({ post, closesAt, onVote }: PollProps): ReactElement {
       </View>
       <Text variant="caption" tone="muted">
         {joinDetails(
-          results ? t('timeline.poll.voteCount', { count: results.voteCount }) : t('timeline.poll.voteToSee'),
+          results
+            ? t('timeline.poll.voteCount', { count: results.voteCount, total: formatCount(results.voteCount) })
+            : t('timeline.poll.voteToSee'),
           deadlineText,
         )}
       </Text>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useAge } from '../../hooks/timeline/useAge';
 import { getLocalizedName } from '../../locales/format';
 import type { Schemas } from '../../services/api/types';
@@ -15,6 +15,8 @@ type PostHeaderProps = { post: Schemas['Post']; showsUniversity: boolean; onDele
 export function PostHeader({ post, showsUniversity, onDeleted }: PostHeaderProps): ReactElement {
   const { t } = useTranslation();
   const age = useAge(post.createdAt);
+  // Enlarged text would leave too little of the details on one line.
+  const detailLineCount = useWindowDimensions().fontScale > 1 ? undefined : 1;
   const details =
     showsUniversity && post.university
       ? joinDetails(age, getLocalizedName(post.university))
@@ -24,7 +26,7 @@ export function PostHeader({ post, showsUniversity, onDeleted }: PostHeaderProps
       <Avatar name={post.authorName} />
       <View className="flex-1">
         <Text variant="label">{post.authorName}</Text>
-        <Text variant="caption" tone="muted">
+        <Text variant="caption" tone="muted" numberOfLines={detailLineCount}>
           {details}
         </Text>
       </View>

@@ -45,6 +45,7 @@ export function PostList({
   const recordScrollAnchor = useScrollAnchor(listRef, query.data);
   useScrollToTop(listRef);
   const isEmpty = query.data?.length === 0;
+  const hasFailed = query.isError && !query.data;
   const composeAction = {
     onPress: (): void => runAsStudent(() => navigation.navigate('Composer')),
     isDisabled: isReadOnly,
@@ -72,7 +73,8 @@ export function PostList({
         }
         footer={isEmpty ? undefined : footer}
       />
-      {!isEmpty && <FloatingButton label={t('timeline.post')} {...composeAction} />}
+      {/* Those two states have a button of their own, which this one would cover on a small phone. */}
+      {!isEmpty && !hasFailed && <FloatingButton label={t('timeline.post')} {...composeAction} />}
     </View>
   );
 }

@@ -29,8 +29,8 @@ export const timeline = {
   },
   poll: {
     optionResult: '{{option}}, {{percent}}%',
-    voteCount_one: '{{count}} vote',
-    voteCount_other: '{{count}} votes',
+    voteCount_one: '{{total}} vote',
+    voteCount_other: '{{total}} votes',
     voteToSee: 'Vote to see results',
     closed: 'final result',
     closesInMinutes_one: 'closes in {{count}} min',

@@ -24,7 +24,10 @@ export function advanceReadSequence(
 }
 
 export function storeChat(chat: Schemas['Chat']): void {
-  queryClient.setQueryData(chatKeys.getDetail(chat.id), chat);
+  const queryKey = chatKeys.getDetail(chat.id);
+  // A fetch that started before the write would undo it.
+  void queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(queryKey, chat);
   refreshChatLists();
 }
 

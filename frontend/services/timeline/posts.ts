@@ -16,8 +16,12 @@ export async function fetchPost(id: string): Promise<Schemas['Post']> {
   }
 }
 
-export function refreshPost(id: string): Promise<void> {
-  return queryClient.prefetchQuery({ queryKey: postKeys.detail(id), queryFn: () => fetchPost(id), staleTime: 0 });
+export async function refreshPost(id: string): Promise<void> {
+  const queryKey = postKeys.detail(id);
+  const options = { queryKey, queryFn: () => fetchPost(id), staleTime: 0 };
+  // A fetch in flight can predate the change, so it is awaited and then repeated.
+  if (queryClient.isFetching({ queryKey }) > 0) await queryClient.prefetchQuery(options);
+  await queryClient.prefetchQuery(options);
 }
 
 export async function publishPost(body: Schemas['PostRequest'], idempotencyKey: string): Promise<Schemas['Post']> {

@@ -46,6 +46,21 @@ test('a sent comment survives a refetch that started before it', async () => {
   expect(await screen.findByText('Thanks')).toBeOnTheScreen();
 });
 
+test('the comment count rises after a refetch of the post that started before the comment', async () => {
+  server.onPost(COMMENTS_PATH).reply(201, buildComment());
+  await openPost();
+  const staleRefetch = createDeferredReply();
+  server.onGet('/posts/post-1').reply(staleRefetch.reply);
+  emitServerEvent('resync', {});
+  sendComment('Thanks');
+  await screen.findByText('Thanks');
+  server.onGet('/posts/post-1').reply(200, buildPost({ commentCount: 1 }));
+
+  staleRefetch.send([200, buildPost()]);
+
+  expect(await screen.findByRole('button', { name: 'Comments, 1' })).toBeOnTheScreen();
+});
+
 test('a comment that the author is notified of appears in the open post', async () => {
   await openPost(buildPost({ authorId: 'user-1' }));
   server.onGet(COMMENTS_PATH).reply(200, { items: [buildComment({ text: 'Room 3B' })], nextPage: null });

@@ -13,9 +13,9 @@ const SIZES = {
 
 const SPINE_RADIUS = 3;
 /** The mean advance of a bold letter in a wide word, as a fraction of the font size. */
-const LETTER_WIDTH = 0.78;
+const LETTER_WIDTH = 0.82;
 /** The range of word lengths that the title's font size adapts to, so that a long word does not break. */
-const FITTED_WORD_LENGTHS = { min: 9, max: 15 };
+const FITTED_WORD_LENGTHS = { min: 8, max: 15 };
 
 function CoverTitle({ title }: { title: string }): ReactElement {
   const [width, setWidth] = useState(0);

@@ -3,6 +3,7 @@ import { type ComponentProps, type ReactElement, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { limits } from '../../services/api/limits.gen';
 import { listingConditionValues } from '../../services/api/schema.gen';
 import type { Schemas } from '../../services/api/types';
 import { type PriceRange, priceRangeSchema } from '../../services/market/schemas';
@@ -26,6 +27,8 @@ export type MarketFilters = {
 };
 
 export const NO_FILTERS: MarketFilters = { conditions: [], priceRange: {}, university: null };
+
+const PRICE_PLACEHOLDERS = { minPrice: '0', maxPrice: String(limits.Price.maximum) };
 
 type FilterSheetProps = {
   filters: MarketFilters;
@@ -82,6 +85,7 @@ export function FilterSheet({ filters, defaultCurrency, onApply, onClose }: Filt
             name={name}
             applyMask={maskPrice}
             label={t(`market.filters.${name}`)}
+            placeholder={PRICE_PLACEHOLDERS[name]}
             inputMode="decimal"
             className="flex-1"
           />
@@ -92,9 +96,14 @@ export function FilterSheet({ filters, defaultCurrency, onApply, onClose }: Filt
         name="currency"
         render={({ field }) => <CurrencySelect value={field.value} onChange={field.onChange} />}
       />
-      <View className="mt-1 flex-row gap-3">
-        <Button variant="secondary" label={t('market.filters.reset')} onPress={() => onApply(NO_FILTERS)} />
-        <Button label={t('market.filters.apply')} onPress={applyFilters} className="flex-1" />
+      <View className="mt-1 flex-row flex-wrap gap-3">
+        <Button
+          variant="secondary"
+          label={t('market.filters.reset')}
+          onPress={() => onApply(NO_FILTERS)}
+          className="grow"
+        />
+        <Button label={t('market.filters.apply')} onPress={applyFilters} className="grow-[4]" />
       </View>
     </Sheet>
   );

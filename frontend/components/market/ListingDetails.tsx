@@ -39,14 +39,14 @@ export function ListingDetails({ listing }: { listing: Schemas['Listing'] }): Re
       ) : null}
       <Card>
         <View className="flex-row items-center gap-3">
-          <Avatar name={seller.displayName} size={44} />
+          <Avatar name={seller.displayName} size={52} />
           <View className="flex-1">
+            <Text variant="caption" tone="muted">
+              {t('market.listing.seller')}
+            </Text>
             <Text variant="label">{seller.displayName}</Text>
             <SellerRating seller={seller} />
           </View>
-          <Text variant="caption" tone="muted">
-            {t('market.listing.seller')}
-          </Text>
         </View>
       </Card>
       <View>

@@ -62,12 +62,12 @@ function LoadedForm({
   async function confirmStartOver(): Promise<void> {
     const label = t('market.form.startOver');
     const message = t('market.form.startOverMessage');
-    if (await askConfirmation({ title: label, message, confirmLabel: label, isDestructive: true })) discardDraft();
+    if (!(await askConfirmation({ title: label, message, confirmLabel: label, isDestructive: true }))) return;
+    photos.clearPendingPhotos();
+    discardDraft();
   }
 
-  const startOverButton = (
-    <IconButton icon="refresh" label={t('market.form.startOver')} variant="plain" onPress={confirmStartOver} />
-  );
+  const startOverButton = <IconButton icon="refresh" label={t('market.form.startOver')} onPress={confirmStartOver} />;
   return (
     <ScrollScreen
       header={<Header isForm title={title} actions={startOverButton} />}
@@ -80,7 +80,11 @@ function LoadedForm({
         />
       }
     >
-      <PhotoField label={t('common.optionalLabel', { label: t('market.fields.photos') })} uploads={photos} />
+      <PhotoField
+        label={t('common.optionalLabel', { label: t('uploads.photos') })}
+        hint={t('market.form.photosHint')}
+        uploads={photos}
+      />
       <ListingFields form={form} />
     </ScrollScreen>
   );

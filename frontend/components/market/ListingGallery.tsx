@@ -36,7 +36,7 @@ function PhotoPager({ photoUrls }: { photoUrls: string[] }): ReactElement {
           {photoUrls.map((url, index) => (
             <Touchable
               key={url}
-              aria-label={t('market.listing.photoPosition', { position: index + 1, photoCount: photoUrls.length })}
+              aria-label={t('uploads.photoOf', { position: index + 1, total: photoUrls.length })}
               onPress={() => navigation.navigate('ImageViewer', { urls: photoUrls, initialIndex: index })}
             >
               <UploadImage url={url} contentFit="contain" style={{ width: pageWidth, height: PAGER_HEIGHT }} />

@@ -1,8 +1,10 @@
+import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { PagedQuery } from '../../hooks/usePagedQuery';
 import type { Schemas } from '../../services/api/types';
+import { UpdatingIndicator } from '../search/UpdatingIndicator';
 import { PagedList } from '../ui/PagedList';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 import { ListingTile } from './ListingTile';
@@ -46,19 +48,23 @@ type ListingGridProps = {
 
 export function ListingGrid({ query, empty, searchKey }: ListingGridProps): ReactElement {
   const list = useRef<FlashListRef<Listing>>(null);
+  useScrollToTop(list);
   useEffect(() => list.current?.scrollToTop(), [searchKey]);
   const { width } = useWindowDimensions();
   const columnCount = Math.max(2, Math.floor(Math.min(width, MAX_GRID_WIDTH) / MIN_COLUMN_WIDTH));
   return (
-    <PagedList
-      ref={list}
-      query={query}
-      numColumns={columnCount}
-      keyExtractor={(listing) => listing.id}
-      renderItem={renderTile}
-      contentContainerStyle={GRID_STYLE}
-      skeleton={<GridSkeleton columnCount={columnCount} />}
-      empty={empty}
-    />
+    <View className="flex-1">
+      <PagedList
+        ref={list}
+        query={query}
+        numColumns={columnCount}
+        keyExtractor={(listing) => listing.id}
+        renderItem={renderTile}
+        contentContainerStyle={GRID_STYLE}
+        skeleton={<GridSkeleton columnCount={columnCount} />}
+        empty={empty}
+      />
+      <UpdatingIndicator query={query} />
+    </View>
   );
 }

@@ -23,7 +23,7 @@ export function ListingMenu({ listing, isOwn }: { listing: Schemas['Listing']; i
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
-    if (isConfirmed) deletion.mutate(undefined, { onSuccess: navigation.goBack });
+    if (isConfirmed) deletion.mutate(undefined, { onSuccess: () => navigation.isFocused() && navigation.goBack() });
   }
 
   const sellerActions: MenuAction[] = [

@@ -25,7 +25,7 @@ export const ListingRow = memo(function ListingRow({ listing, className = '' }: 
     >
       <ListingThumbnail listing={listing} />
       <View className="flex-1">
-        <Text variant="label" numberOfLines={1}>
+        <Text variant="label" numberOfLines={2}>
           {listing.title}
         </Text>
         <View className="flex-row flex-wrap items-center gap-x-2">

@@ -33,8 +33,8 @@ export const ListingTile = memo(function ListingTile({ listing }: { listing: Sch
         </View>
       </View>
       <ListingPrice listing={listing} variant="heading" />
-      <Text numberOfLines={1}>{listing.title}</Text>
-      <Text variant="caption" tone="muted" numberOfLines={1}>
+      <Text numberOfLines={2}>{listing.title}</Text>
+      <Text variant="caption" tone="muted" numberOfLines={2}>
         {joinDetails(listing.courseCode, t(`market.conditions.${listing.condition}`))}
       </Text>
     </Touchable>

@@ -5,6 +5,7 @@ import { useListings } from '../../hooks/market/useListings';
 import { useUser } from '../../stores/session';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { Notice } from '../ui/Notice';
 import { SectionHeader } from '../ui/SectionHeader';
 import { RowsSkeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
@@ -23,7 +24,12 @@ export function RecentListingsCard(): ReactElement {
     if (listings?.length) return listings.map((listing) => <ListingRow key={listing.id} listing={listing} />);
     if (listings) return <Text tone="muted">{t('market.empty')}</Text>;
     if (query.isFetching) return <RowsSkeleton rowCount={SHOWN_COUNT} />;
-    return <Text tone="muted">{t(query.isPaused ? 'common.offlineHint' : 'common.errorTitle')}</Text>;
+    if (query.isPaused) return <Text tone="muted">{t('common.offlineHint')}</Text>;
+    return (
+      <Notice icon="alert-circle" tone="danger" message={t('common.errorTitle')}>
+        <Button variant="link" label={t('common.retry')} onPress={query.refetch} />
+      </Notice>
+    );
   }
 
   return (

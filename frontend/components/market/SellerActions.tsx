@@ -12,7 +12,9 @@ export function SellerActions({ listing }: { listing: Schemas['Listing'] }): Rea
   const { t } = useTranslation();
   const [isChoosingBuyer, setIsChoosingBuyer] = useState(false);
   const statusChange = useSetListingStatus(listing.id);
-  const isDisabled = useIsReadOnly() || statusChange.isPending;
+  const isReadOnly = useIsReadOnly();
+  const isSelling = statusChange.isPending && statusChange.variables.status === 'sold';
+  const isToggling = statusChange.isPending && !isSelling;
   const isActive = listing.status === 'active';
 
   function markSold(buyerId?: string): void {
@@ -25,14 +27,16 @@ export function SellerActions({ listing }: { listing: Schemas['Listing'] }): Rea
       <Button
         variant="secondary"
         label={t(isActive ? 'market.listing.markReserved' : 'market.listing.markAvailable')}
-        isDisabled={isDisabled}
+        isDisabled={isReadOnly || isSelling}
+        isLoading={isToggling}
         onPress={() => statusChange.mutate({ status: isActive ? 'reserved' : 'active' })}
         className="shrink grow"
       />
       {listing.status !== 'sold' && (
         <Button
           label={t('market.listing.markSold')}
-          isDisabled={isDisabled}
+          isDisabled={isReadOnly || isToggling}
+          isLoading={isSelling}
           onPress={() => setIsChoosingBuyer(true)}
           className="shrink grow"
         />

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { PhotoUploads } from '../../hooks/uploads/usePhotoUploads';
+import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
 import { Icon } from '../ui/Icon';
@@ -56,7 +57,13 @@ export function PhotoField({ label, hint, uploads }: PhotoFieldProps): ReactElem
             className={`items-center justify-center gap-1 px-1 ${TILE_CLASS}`}
           >
             <Icon name="images-outline" size={26} tone="link" />
-            <Text variant="caption" weight="medium" tone="link" align="center" maxFontSizeMultiplier={1.4}>
+            <Text
+              variant="caption"
+              weight="medium"
+              tone="link"
+              align="center"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
               {t('uploads.addPhotos')}
             </Text>
           </Touchable>

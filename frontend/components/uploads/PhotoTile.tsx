@@ -8,7 +8,7 @@ import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-export const TILE_CLASS = 'h-[104px] w-[104px] overflow-hidden rounded-button bg-surface';
+export const TILE_CLASS = 'h-24 w-24 overflow-hidden rounded-button bg-surface';
 
 type PhotoTileProps = PropsWithChildren<{ position: number; onRemove: () => void }>;
 

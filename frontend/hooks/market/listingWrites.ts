@@ -1,27 +1,30 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { i18n } from '../../locales/i18n';
 import { api } from '../../services/api/client';
+import { ignoreNotFound } from '../../services/api/errors';
 import type { Schemas } from '../../services/api/types';
 import { refreshChats } from '../../services/chat/cache';
-import { queryClient } from '../../services/queryClient';
 import { listingKeys } from '../../services/market/keys';
+import { queryClient } from '../../services/queryClient';
+import { refreshQueries } from '../../services/queryRefresh';
 import { showToast } from '../../stores/overlays';
-import { updatePagedItems } from '../usePagedQuery';
+import { removeListedListing, storeListedListing } from './listingCache';
 
 type Listing = Schemas['Listing'];
 
 /** Refetches everything that shows a listing or counts the user's listings. */
 function refreshDependents(): void {
-  void queryClient.invalidateQueries({ queryKey: listingKeys.lists });
-  void queryClient.invalidateQueries({ queryKey: ['profile'] });
+  refreshQueries(listingKeys.lists);
+  refreshQueries(['profile']);
   refreshChats();
 }
 
 function storeListing(listing: Listing): Listing {
-  queryClient.setQueryData(listingKeys.getDetail(listing.id), listing);
-  updatePagedItems<Listing>(listingKeys.lists, (items) =>
-    items.map((item) => (item.id === listing.id ? listing : item)),
-  );
+  const queryKey = listingKeys.getDetail(listing.id);
+  // A fetch that started before the write would undo it.
+  void queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(queryKey, listing);
+  storeListedListing(listing);
   refreshDependents();
   return listing;
 }
@@ -46,9 +49,9 @@ export function useSetListingStatus(id: string): UseMutationResult<Listing, Erro
 
 export function useDeleteListing(id: string): UseMutationResult<unknown, Error, void> {
   return useMutation({
-    mutationFn: () => api.delete('/listings/{id}', { path: { id } }),
+    mutationFn: () => api.delete('/listings/{id}', { path: { id } }).catch(ignoreNotFound),
     onSuccess: () => {
-      updatePagedItems<Listing>(listingKeys.lists, (items) => items.filter((item) => item.id !== id));
+      removeListedListing(id);
       refreshDependents();
       showToast({ message: i18n.t('market.listing.deleted'), tone: 'success' });
     },

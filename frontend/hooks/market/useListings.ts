@@ -1,11 +1,13 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { api } from '../../services/api/client';
+import { hasErrorCode } from '../../services/api/errors';
 import type { operations } from '../../services/api/schema.gen';
 import type { Schemas } from '../../services/api/types';
 import { listingKeys } from '../../services/market/keys';
 import { startFromCachedLists } from '../../services/queryLookup';
 import { useIsOffline } from '../../stores/network';
 import { type PagedQuery, usePagedQuery } from '../usePagedQuery';
+import { removeListedListing, storeListedListing } from './listingCache';
 
 type Listing = Schemas['Listing'];
 export type ListingSearch = Omit<NonNullable<operations['listListings']['parameters']['query']>, 'page'>;
@@ -27,10 +29,22 @@ export function useMyListings(): PagedQuery<Listing> {
   });
 }
 
+/** Fetches one listing, and brings its tile in every list up to date. */
+async function fetchListing(id: string, signal: AbortSignal): Promise<Listing> {
+  try {
+    const listing = await api.get('/listings/{id}', { path: { id }, signal });
+    storeListedListing(listing);
+    return listing;
+  } catch (error) {
+    if (hasErrorCode(error, 'not_found')) removeListedListing(id);
+    throw error;
+  }
+}
+
 export function useListing(id: string): UseQueryResult<Listing> {
   return useQuery({
     queryKey: listingKeys.getDetail(id),
-    queryFn: () => api.get('/listings/{id}', { path: { id } }),
+    queryFn: ({ signal }) => fetchListing(id, signal),
     staleTime: 0,
     ...startFromCachedLists<Listing>(listingKeys.lists, id),
   });

@@ -26,6 +26,7 @@ export type PhotoUploads = {
   pickPhotos: () => Promise<void>;
   retryPhoto: (id: string) => void;
   removePendingPhoto: (id: string) => void;
+  clearPendingPhotos: () => void;
   removeUrl: (url: string) => void;
 };
 
@@ -90,6 +91,7 @@ export function usePhotoUploads({ urls, maxCount, onChange }: PhotoUploadsOption
     pickPhotos,
     retryPhoto,
     removePendingPhoto,
+    clearPendingPhotos: () => setPendingPhotos([]),
     removeUrl: (removedUrl) => onChange(urls.filter((url) => url !== removedUrl)),
   };
 }

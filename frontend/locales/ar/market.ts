@@ -1,7 +1,7 @@
 export const market = {
   title: 'السوق',
   allCampuses: 'كل الجامعات',
-  searchPlaceholder: 'العنوان أو المقرر أو ردمك',
+  searchPlaceholder: 'العنوان أو ردمك',
   sell: 'بيع',
   sellBook: 'اعرض كتابًا للبيع',
   free: 'مجانًا',
@@ -20,7 +20,6 @@ export const market = {
   },
   statuses: { reserved: 'محجوز', sold: 'مُباع', hidden: 'مخفي' },
   fields: {
-    photos: 'الصور',
     title: 'العنوان',
     author: 'المؤلف',
     isbn: 'ردمك',
@@ -46,6 +45,7 @@ export const market = {
     publish: 'نشر',
     published: 'تم عرض كتابك',
     saved: 'تم حفظ التعديلات',
+    photosHint: 'الصورة الأولى هي الغلاف',
     priceHint: 'اكتب 0 لتقدّمه مجانًا',
     priceTooHigh: 'أعلى سعر هو {{maximum}}',
     isbnHint: 'رقم ISBN فوق الباركود على الغلاف الخلفي',
@@ -82,7 +82,6 @@ export const market = {
     deleteTitle: 'حذف هذا الإعلان؟',
     deleteMessage: 'سيُحذف مع صوره، وتبقى محادثاتك عنه.',
     deleted: 'تم حذف الإعلان',
-    photoPosition: 'الصورة {{position}} من {{photoCount}}',
   },
   sale: {
     title: 'من اشتراه؟',

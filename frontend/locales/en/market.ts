@@ -1,7 +1,7 @@
 export const market = {
   title: 'Market',
   allCampuses: 'All campuses',
-  searchPlaceholder: 'Title, course or ISBN',
+  searchPlaceholder: 'Title or ISBN',
   sell: 'Sell',
   sellBook: 'Sell a book',
   free: 'Free',
@@ -20,7 +20,6 @@ export const market = {
   },
   statuses: { reserved: 'Reserved', sold: 'Sold', hidden: 'Hidden' },
   fields: {
-    photos: 'Photos',
     title: 'Title',
     author: 'Author',
     isbn: 'ISBN',
@@ -35,9 +34,9 @@ export const market = {
   filters: {
     title: 'Filters',
     activeLabel: 'Filters, {{filterCount}} on',
-    minPrice: 'Lowest price',
-    maxPrice: 'Highest price',
-    invertedRange: 'This is below the lowest price',
+    minPrice: 'Min price',
+    maxPrice: 'Max price',
+    invertedRange: 'This is below the min price',
     apply: 'Show books',
     reset: 'Reset',
   },
@@ -46,6 +45,7 @@ export const market = {
     publish: 'Publish',
     published: 'Your book is listed',
     saved: 'Changes saved',
+    photosHint: 'The first photo is the cover',
     priceHint: 'Enter 0 to give it away',
     priceTooHigh: 'The highest price is {{maximum}}',
     isbnHint: 'The number above the barcode on the back cover',
@@ -82,7 +82,6 @@ export const market = {
     deleteTitle: 'Delete this listing?',
     deleteMessage: "It's removed with its photos. Your chats about it stay.",
     deleted: 'Listing deleted',
-    photoPosition: 'Photo {{position}} of {{photoCount}}',
   },
   sale: {
     title: 'Who bought it?',

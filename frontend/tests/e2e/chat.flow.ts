@@ -1,12 +1,13 @@
 import type { WebSocketRoute } from '@playwright/test';
 import { callApi, createStudent } from './support/accounts';
 import { expect, findText, pressButton, test } from './support/fixtures';
-import { createChat, createListing, createSeller, sendMessage } from './support/market';
+import { createIsolatedStudent } from './support/isolatedStudents';
+import { createChat, createListing, sendMessage } from './support/market';
 
 const DELIVERY_TIMEOUT_MS = 3000;
 
 test("a buyer's message appears on the seller's device, with a push", async ({ openApp }) => {
-  const [seller, buyer] = await Promise.all([createSeller(), createStudent()]);
+  const [seller, buyer] = await Promise.all([createIsolatedStudent(), createStudent()]);
   const listing = await createListing(seller);
   const sellerPage = await openApp('/chats', seller);
   const buyerPage = await openApp(`/listings/${listing.id}`, buyer);

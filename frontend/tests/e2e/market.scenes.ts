@@ -3,8 +3,9 @@ import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import type { Schemas } from '../../services/api/types';
 import { type Account, callApi } from './support/accounts';
-import { pressButton } from './support/fixtures';
-import { createListing, createSeller, uploadPhoto } from './support/market';
+import { pressButton, test } from './support/fixtures';
+import { createIsolatedStudent, deleteIsolatedContent } from './support/isolatedStudents';
+import { createListing, uploadPhoto } from './support/market';
 import { defineScenes } from './support/scenes';
 
 function findListingPath(q: string) {
@@ -36,6 +37,8 @@ function openFilters(page: Page, t: TFunction) {
 
 const linearAlgebra = findListingPath('Linear Algebra Hana');
 
+test.afterEach(deleteIsolatedContent);
+
 defineScenes('market', [
   { name: 'grid', account: 'layla', path: '/market' },
   { name: 'grid-guest', path: '/market' },
@@ -43,7 +46,7 @@ defineScenes('market', [
   { name: 'grid-loading', path: '/market', state: 'loading' },
   { name: 'grid-error', path: '/market', state: 'error' },
   { name: 'grid-suspended', account: 'suspended', path: '/market' },
-  { name: 'grid-empty', account: createSeller, path: '/market' },
+  { name: 'grid-empty', account: createIsolatedStudent, path: '/market' },
   {
     name: 'grid-no-matches',
     path: '/market',
@@ -58,7 +61,7 @@ defineScenes('market', [
   { name: 'listing', account: 'layla', path: linearAlgebra },
   { name: 'listing-arabic', account: 'layla', path: findListingPath('احصاء') },
   { name: 'listing-own', account: 'omar', path: linearAlgebra },
-  { name: 'listing-longest', account: createSeller, path: createLongestListing },
+  { name: 'listing-longest', account: createIsolatedStudent, path: createLongestListing },
   { name: 'listing-loading', path: linearAlgebra, state: 'loading' },
   { name: 'listing-removed', path: '/listings/00000000-0000-4000-8000-000000000000' },
   {
@@ -77,7 +80,11 @@ defineScenes('market', [
       await pressButton(page, t('market.form.publish'));
     },
   },
-  { name: 'edit', account: createSeller, path: async (account) => `${await createLongestListing(account)}/edit` },
+  {
+    name: 'edit',
+    account: createIsolatedStudent,
+    path: async (account) => `${await createLongestListing(account)}/edit`,
+  },
   { name: 'mine', account: 'layla', path: '/my/listings' },
-  { name: 'mine-empty', account: createSeller, path: '/my/listings' },
+  { name: 'mine-empty', account: createIsolatedStudent, path: '/my/listings' },
 ]);

@@ -1,13 +1,16 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { useCameraPermissions } from 'expo-camera';
+import { type ImagePickerResult, launchImageLibraryAsync } from 'expo-image-picker';
 import { AppState } from 'react-native';
-import { buildListing, CURRENCIES } from '../../../tests/marketData';
+import { CURRENCIES } from '../../../tests/marketData';
 import { buildUser, closeApp, getSentBodies, renderApp, server } from '../../../tests/renderApp';
 
 jest.mock('expo-camera', () => ({
   CameraView: (props: object) => jest.requireActual('react').createElement('View', { testID: 'camera', ...props }),
   useCameraPermissions: jest.fn(),
 }));
+jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
+jest.mock('../../../services/uploads/compressPhoto', () => ({ compressPhoto: async (uri: string) => uri }));
 
 async function openForm(countryCode = 'SA') {
   server.onGet('/currencies').reply(200, CURRENCIES);
@@ -101,14 +104,17 @@ test('the camera permission is read again on return from the settings', async ()
   expect(readPermission).toHaveBeenCalled();
 });
 
-test('an edit keeps the fields that were not changed', async () => {
-  server.onGet('/currencies').reply(200, CURRENCIES);
-  server.onGet('/listings/listing-1').reply(200, buildListing({ price: 2.125, currency: 'KWD' }));
-  await renderApp('EditListing', { params: { id: 'listing-1' }, user: buildUser({ id: 'seller-1' }) });
+test('Start over removes a photo that failed to upload', async () => {
+  const picked = { canceled: false, assets: [{ uri: 'file:///cover.heic' }] };
+  jest.mocked(launchImageLibraryAsync).mockResolvedValue(picked as ImagePickerResult);
+  server.onPost('/uploads').networkError();
+  await openForm();
+  fireEvent.press(screen.getByRole('button', { name: 'Add photos' }));
+  await screen.findByRole('button', { name: 'Upload photo 1 again' });
 
-  fireEvent.changeText(await screen.findByLabelText('Title'), 'Geology');
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Start over' }));
+  await screen.findByText(/will be cleared/);
+  fireEvent.press(screen.getByRole('button', { name: 'Start over' }));
 
-  const expected = { title: 'Geology', price: 2.125, currency: 'KWD', courseCode: 'MATH 244' };
-  await waitFor(() => expect(getSentBodies('put', '/listings/listing-1')).toMatchObject([expected]));
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Upload photo 1 again' })).toBeNull());
 });

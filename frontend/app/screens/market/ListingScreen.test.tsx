@@ -1,4 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { queryClient } from '../../../services/queryClient';
+import { createDeferredReply } from '../../../tests/deferredReply';
 import { buildChat, buildListing } from '../../../tests/marketData';
 import { buildUser, getCurrentRoute, getSentBodies, renderApp, server } from '../../../tests/renderApp';
 
@@ -36,6 +38,21 @@ test('marking a book sold names the chosen buyer', async () => {
   await waitFor(() =>
     expect(getSentBodies('put', '/listings/listing-1/status')).toEqual([{ status: 'sold', buyerId: 'user-1' }]),
   );
+});
+
+test('a status change survives a refetch that started before it', async () => {
+  server.onPut('/listings/listing-1/status').reply(200, buildListing({ status: 'reserved' }));
+  await openListing(SELLER);
+  const staleRefetch = createDeferredReply();
+  server.onGet('/listings/listing-1').reply(staleRefetch.reply);
+  const refetched = queryClient.refetchQueries({ queryKey: ['listings', 'detail'] });
+  fireEvent.press(screen.getByRole('button', { name: 'Mark reserved' }));
+  await screen.findByText('Reserved');
+
+  staleRefetch.send([200, buildListing()]);
+
+  await act(() => refetched);
+  expect(queryClient.getQueryData(['listings', 'detail', 'listing-1'])).toMatchObject({ status: 'reserved' });
 });
 
 test('the course code links to its course', async () => {

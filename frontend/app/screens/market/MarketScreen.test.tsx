@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildListing, CURRENCIES } from '../../../tests/marketData';
 import { buildUser, getCurrentRoute, renderApp, server, setOffline } from '../../../tests/renderApp';
+import { recordRenderedTexts } from '../../../tests/renderedTexts';
 
 async function openMarket(items = [buildListing()], user = buildUser()) {
   server.onGet('/listings').reply(200, { items, nextPage: null });
@@ -16,8 +17,8 @@ async function applyPriceRange(minPrice: string, maxPrice: string) {
   await screen.findByRole('button', { name: /Linear Algebra/ });
   fireEvent.press(screen.getByRole('button', { name: 'Filters' }));
   fireEvent.press(screen.getByRole('checkbox', { name: 'Good' }));
-  fireEvent.changeText(screen.getByLabelText('Lowest price'), minPrice);
-  fireEvent.changeText(screen.getByLabelText('Highest price'), maxPrice);
+  fireEvent.changeText(screen.getByLabelText('Min price'), minPrice);
+  fireEvent.changeText(screen.getByLabelText('Max price'), maxPrice);
   fireEvent.press(screen.getByRole('button', { name: 'Show books' }));
 }
 
@@ -48,7 +49,7 @@ test('an inverted price range gets an inline error', async () => {
 
   await applyPriceRange('50', '20');
 
-  expect(await screen.findByText('This is below the lowest price')).toBeOnTheScreen();
+  expect(await screen.findByText('This is below the min price')).toBeOnTheScreen();
 });
 
 test('Sell is disabled offline', async () => {
@@ -76,10 +77,33 @@ test('a listing opens from the grid without waiting for the server', async () =>
   expect(await screen.findByText('Omar K.')).toBeOnTheScreen();
 });
 
-test('My listings marks a hidden listing', async () => {
-  server.onGet('/me/listings').reply(200, { items: [buildListing({ status: 'hidden' })], nextPage: null });
+test('a listing that turns out to be deleted leaves the grid', async () => {
+  server.onGet('/listings/listing-1').reply(404, { code: 'not_found' });
+  await openMarket();
+  fireEvent.press(await screen.findByRole('button', { name: /Linear Algebra/ }));
 
-  await renderApp('MyListings', { user: buildUser() });
+  fireEvent.press(await screen.findByRole('button', { name: 'Go back' }));
 
-  expect(await screen.findByRole('button', { name: /Linear Algebra.*Hidden/ })).toBeOnTheScreen();
+  expect(await screen.findByText('No books listed here yet.')).toBeOnTheScreen();
+});
+
+test('a listing that turns out to be sold is marked in the grid', async () => {
+  server.onGet('/listings/listing-1').reply(200, buildListing({ status: 'sold' }));
+  await openMarket();
+  fireEvent.press(await screen.findByRole('button', { name: /Linear Algebra/ }));
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Back' }));
+
+  expect(await screen.findByRole('button', { name: /Linear Algebra.*Sold/ })).toBeOnTheScreen();
+});
+
+test('a keystroke re-renders no tile', async () => {
+  await openMarket();
+  await screen.findByRole('button', { name: /Linear Algebra/ });
+  const listRenderedTexts = recordRenderedTexts();
+
+  fireEvent.changeText(screen.getByRole('searchbox'), 'l');
+
+  await waitFor(() => expect(getLastSearch()).toMatchObject({ q: 'l' }));
+  expect(listRenderedTexts()).not.toContain('Linear Algebra');
 });

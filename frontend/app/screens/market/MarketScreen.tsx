@@ -38,22 +38,23 @@ export function MarketScreen(): ReactElement {
     setFilters(NO_FILTERS);
   }
 
-  const empty =
-    search.q || countFilters(filters) > 0 ? (
-      <EmptyState
-        icon="search"
-        title={t('market.noMatches')}
-        message={t('market.noMatchesHint')}
-        action={{ label: t('market.clearSearch'), onPress: clearSearch }}
-      />
-    ) : (
-      <EmptyState
-        icon="book"
-        title={t('market.empty')}
-        message={t('market.emptyHint')}
-        action={{ label: t('market.sellBook'), ...sellAction }}
-      />
-    );
+  const isFiltered = search.q !== undefined || countFilters(filters) > 0;
+  const isMarketEmpty = !isFiltered && listings.data?.length === 0;
+  const empty = isFiltered ? (
+    <EmptyState
+      icon="search"
+      title={t('market.noMatches')}
+      message={t('market.noMatchesHint')}
+      action={{ label: t('market.clearSearch'), onPress: clearSearch }}
+    />
+  ) : (
+    <EmptyState
+      icon="book"
+      title={t('market.empty')}
+      message={t('market.emptyHint')}
+      action={{ label: t('market.sellBook'), ...sellAction }}
+    />
+  );
   const overline = university ? getLocalizedName(university) : t('market.allCampuses');
 
   return (
@@ -70,7 +71,7 @@ export function MarketScreen(): ReactElement {
         onChangeFilters={setFilters}
       />
       <ListingGrid searchKey={JSON.stringify(search)} query={listings} empty={empty} />
-      <FloatingButton label={t('market.sell')} {...sellAction} />
+      {!isMarketEmpty && <FloatingButton label={t('market.sell')} {...sellAction} />}
     </Screen>
   );
 }

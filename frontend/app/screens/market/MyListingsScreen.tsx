@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ListingGrid } from '../../../components/market/ListingGrid';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { FloatingButton } from '../../../components/ui/FloatingButton';
@@ -15,6 +16,7 @@ export function MyListingsScreen(): ReactElement {
   const action = { label: t('market.sellBook'), ...sellAction };
   return (
     <Screen isWide header={<Header title={t('market.mine.title')} />} savedAt={listings.dataUpdatedAt}>
+      <View className="h-2" />
       <ListingGrid
         query={listings}
         empty={

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { callApi, createStudent } from './support/accounts';
 import { createStudentWithQuestions } from './support/assistant';
-import { expect, findText, pressButton, test } from './support/fixtures';
+import { expect, findText, pressButton, signInWithCode, test } from './support/fixtures';
+import { dropNextResponse } from './support/network';
 
 async function sendQuestion(page: Page, question: string) {
   await page.getByRole('textbox', { name: 'Ask a study question' }).fill(question);
@@ -25,6 +26,17 @@ test('a student agrees, asks a starter question and finds the answer after a res
   await expect(findText(page, 'Start from the definition')).toBeVisible();
 });
 
+test("a guest's starter question is asked after sign-in and consent", async ({ openApp }) => {
+  const student = await createStudent();
+  const page = await openApp('/assistant');
+
+  await pressButton(page, 'Explain eigenvalues with an example');
+  await signInWithCode(page, student.user.email);
+  await pressButton(page, 'Agree and continue');
+
+  await expect(findText(page, 'Start from the definition')).toBeVisible();
+});
+
 test('the 31st question of a day shows the limit and makes no model call', async ({ openApp }) => {
   const page = await openApp('/assistant', await createStudentWithQuestions(29));
   const [lastQuestion, refusedQuestion] = [randomUUID(), randomUUID()];
@@ -43,7 +55,7 @@ test('a retry after a lost response shows the answer without a second model call
   const page = await openApp('/assistant', await createStudentWithQuestions(0));
   const question = randomUUID();
   await page.getByRole('textbox').waitFor();
-  await page.route('**/assistant', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await dropNextResponse(page, 'POST', '/assistant');
   await sendQuestion(page, question);
 
   await pressButton(page, 'Try again');

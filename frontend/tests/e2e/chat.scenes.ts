@@ -1,6 +1,7 @@
 import type { Schemas } from '../../services/api/types';
 import { type Account, callApi, createStudent, signInAs } from './support/accounts';
-import { pressButton } from './support/fixtures';
+import { pressButton, test } from './support/fixtures';
+import { deleteIsolatedContent } from './support/isolatedStudents';
 import { createChat, sendMessage } from './support/market';
 import { defineScenes } from './support/scenes';
 
@@ -24,6 +25,8 @@ function createChatPath(
 
 const linearAlgebra = findLaylasChat('Linear Algebra');
 
+test.afterEach(deleteIsolatedContent);
+
 defineScenes('chat', [
   { name: 'list', account: 'layla', path: '/chats' },
   { name: 'list-empty', account: createStudent, path: '/chats' },
@@ -31,6 +34,7 @@ defineScenes('chat', [
   { name: 'thread', account: 'layla', path: linearAlgebra },
   { name: 'thread-offline', account: 'layla', path: linearAlgebra, state: 'offline' },
   { name: 'thread-loading', account: 'layla', path: linearAlgebra, state: 'loading' },
+  { name: 'thread-error', account: 'layla', path: linearAlgebra, state: 'error' },
   {
     name: 'thread-menu',
     account: 'omar',

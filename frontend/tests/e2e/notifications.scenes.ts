@@ -1,9 +1,11 @@
 import { createStudent } from './support/accounts';
+import { test } from './support/fixtures';
+import { createIsolatedStudent, deleteIsolatedContent } from './support/isolatedStudents';
 import { commentOnNewPost } from './support/notifications';
 import { defineScenes } from './support/scenes';
 
 async function createStudentWithLongComment() {
-  const account = await createStudent();
+  const account = await createIsolatedStudent();
   await commentOnNewPost(
     account,
     'Abdulrahman Mohammed Al-Otaibi',
@@ -11,6 +13,8 @@ async function createStudentWithLongComment() {
   );
   return account;
 }
+
+test.afterEach(deleteIsolatedContent);
 
 defineScenes('notifications', [
   { name: 'list', account: 'layla', path: '/notifications' },

@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { callApi, createStudent, signInAs } from './support/accounts';
 import { expect, findText, pressButton, signInWithCode, test } from './support/fixtures';
+import { createIsolatedStudent } from './support/isolatedStudents';
+import { dropNextResponse, waitUntilStored } from './support/network';
 import { createPoll, createPost, drawCameraPhoto, findDemoPostPath, pickPhotos } from './support/posts';
 
 const findPost = (page: Page, text: string) => page.getByRole('article').filter({ hasText: text });
@@ -83,8 +85,10 @@ test('a camera photo is compressed, posted and opened at full size', async ({ op
   await pressButton(page, 'Publish');
   await findPost(page, text).getByRole('button', { name: 'Photo 1 of 1' }).click();
 
-  const fullSizeImage = page.getByRole('img', { name: 'Photo 1 of 1' }).locator('img:not([src$="/thumbnail"])');
-  await expect(fullSizeImage).toHaveJSProperty('naturalWidth', 1600);
+  const images = page.getByRole('img', { name: 'Photo 1 of 1' }).locator('img');
+  await expect
+    .poll(() => images.evaluateAll((elements: HTMLImageElement[]) => elements.map((image) => image.naturalWidth)))
+    .toContain(1600);
 });
 
 test('a link opens its post from a cold start, and Back leads to Home', async ({ openApp }) => {
@@ -168,6 +172,41 @@ test('posts that arrive in the background keep the scroll position', async ({ op
 
   await page.context().setOffline(false);
 
-  await page.waitForFunction((id) => localStorage.getItem('query-cache:v1')?.includes(id), newPoll.id);
+  await waitUntilStored(page, newPoll.id);
   await expect.poll(() => getTopPostText(page)).toBe(anchorText);
+});
+
+test('a post whose response was lost is published once', async ({ openApp }) => {
+  const student = await createIsolatedStudent();
+  const page = await openApp('/compose', student);
+  await page.getByRole('textbox', { name: 'Your update' }).fill('Notes for week 6');
+  await dropNextResponse(page, 'POST', '/posts');
+  await pressButton(page, 'Publish');
+  await expect(findText(page, /can't reach Zameel/)).toBeVisible();
+
+  await pressButton(page, 'Publish');
+
+  await expect(findPost(page, 'Notes for week 6')).toBeVisible();
+  expect(await callApi(student, 'GET', '/me/posts')).toMatchObject({ items: [{ text: 'Notes for week 6' }] });
+});
+
+test('a photo whose response was lost is attached after a retry', async ({ openApp }) => {
+  const page = await openApp('/compose', await createStudent());
+  await dropNextResponse(page, 'POST', '/uploads');
+  await pickPhotos(page, 'Add photos', [await drawCameraPhoto(page)]);
+
+  await pressButton(page, 'Upload photo 1 again');
+
+  await expect(page.getByRole('button', { name: 'Photo 1 of 1' })).toBeVisible();
+});
+
+test("the author sees a reader's comment without refreshing", async ({ openApp }) => {
+  const [author, reader] = await Promise.all([createStudent(), createStudent()]);
+  const { id } = await createPost(author);
+  const page = await openApp(`/posts/${id}`, author);
+  await findText(page, 'No comments yet').waitFor();
+
+  await callApi(reader, 'POST', `/posts/${id}/comments`, { text: 'Room 3B' });
+
+  await expect(findText(page, 'Room 3B')).toBeVisible();
 });

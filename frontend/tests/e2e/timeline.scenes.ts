@@ -4,7 +4,8 @@ import type { TFunction } from 'i18next';
 import { buildPoll } from '../buildPost';
 import { type Account, callApi, createStudent } from './support/accounts';
 import { apiUrl } from './support/environment';
-import { pressButton } from './support/fixtures';
+import { pressButton, test } from './support/fixtures';
+import { createIsolatedStudent, deleteIsolatedContent } from './support/isolatedStudents';
 import { createPost, drawCameraPhoto, findDemoPostPath, pickPhotos } from './support/posts';
 import { defineScenes } from './support/scenes';
 
@@ -58,6 +59,8 @@ async function emptyTimeline(page: Page, t: TFunction) {
   await page.getByText(t('timeline.empty')).waitFor();
 }
 
+test.afterEach(deleteIsolatedContent);
+
 defineScenes('timeline', [
   { name: 'home', account: 'layla', path: '/' },
   { name: 'home-guest', path: '/' },
@@ -95,7 +98,7 @@ defineScenes('timeline', [
   { name: 'composer-photos', account: createStudent, path: '/compose', prepare: uploadThreePhotos },
   { name: 'my-posts', account: 'layla', path: '/my/posts' },
   { name: 'my-posts-empty', account: createStudent, path: '/my/posts' },
-  { name: 'my-posts-hidden', account: createStudent, path: createHiddenPost },
+  { name: 'my-posts-hidden', account: createIsolatedStudent, path: createHiddenPost },
   {
     name: 'post-longest',
     account: 'layla',

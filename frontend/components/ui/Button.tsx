@@ -45,7 +45,7 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
-      className={`flex-row items-center justify-center gap-2 rounded-button ${fillClass} ${sizeClass} ${paddingClass} ${className}`}
+      className={`max-w-full flex-row items-center justify-center gap-2 rounded-button ${fillClass} ${sizeClass} ${paddingClass} ${className}`}
     >
       {isLoading && <ActivityIndicator color={colors[tone]} aria-hidden />}
       {icon && !isLoading && <Icon name={icon} tone={tone} />}

@@ -14,6 +14,7 @@ import { session$ } from '../../stores/session';
 import { useTheme } from '../../theme/ThemeProvider';
 import { IconButton } from './IconButton';
 import { SectionHeader } from './SectionHeader';
+import { Text } from './Text';
 
 type SheetProps = PropsWithChildren<{ title: string; subtitle?: string; onClose: () => void }>;
 
@@ -91,9 +92,13 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
           <View className="-mb-2 h-1 w-10 self-center rounded-full bg-outline" />
           <SectionHeader
             title={title}
-            subtitle={subtitle}
             action={<IconButton icon="close" label={t('common.close')} onPress={() => modal.current?.dismiss()} />}
           />
+          {subtitle ? (
+            <Text variant="caption" tone="muted" className="-mt-4">
+              {subtitle}
+            </Text>
+          ) : null}
           {children}
         </View>
       </BottomSheetScrollView>

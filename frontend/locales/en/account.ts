@@ -12,7 +12,7 @@ export const account = {
   code: 'Code',
   codeHint: 'It works for 10 minutes.',
   resend: 'Send a new code',
-  resendIn: 'Send a new code in {{seconds}} s',
+  resendIn: 'Send a new code in {{seconds}}\u00A0s',
   resent: 'We sent a new code',
   sessionExpired: 'Please sign in again. What you wrote is saved.',
   deletionCancelled: 'Welcome back. Your deletion request is cancelled.',

@@ -12,7 +12,7 @@ test('an incomplete code cannot be sent', () => {
 });
 
 test('a new code cannot be requested at once', () => {
-  expect(screen.getByRole('button', { name: /^Send a new code in \d+ s$/ })).toBeDisabled();
+  expect(screen.getByRole('button', { name: /^Send a new code in \d+\ss$/ })).toBeDisabled();
 });
 
 test('a code that did not reach the server can be sent again', async () => {

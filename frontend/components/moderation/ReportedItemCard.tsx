@@ -56,7 +56,7 @@ function ReasonRow({ summary }: { summary: Schemas['ReasonSummary'] }): ReactEle
     <View className="gap-1">
       <StatusLabel icon={REASON_ICONS[summary.reason]} label={label} tone="danger" />
       {summary.notes.map((note, index) => (
-        <View key={index} className="ms-1.5 border-s-2 border-outline ps-3">
+        <View key={index} className="ms-1.5 self-start border-s-2 border-outline ps-3">
           <Text variant="caption" tone="muted" align="content">
             {note}
           </Text>

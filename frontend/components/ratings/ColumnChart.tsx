@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '../ui/Text';
 
-export type Column = {
+type Column = {
   label: string;
   valueText: string;
   /** The height of the bar, from 0 to 1. */

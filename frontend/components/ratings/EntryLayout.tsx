@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { useIsReadOnly } from '../../hooks/account/useIsReadOnly';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { buildEntryQuery, type Entry } from '../../services/ratings/entries';
-import { formatShortName } from '../../services/ratings/labels';
 import { openReviewForm } from '../../services/ratings/navigation';
 import { buildReviewsQuery, DEFAULT_REVIEW_FILTERS } from '../../services/reviews/reviews';
 import { ReviewList } from '../reviews/ReviewList';
@@ -14,9 +13,8 @@ import { Header } from '../ui/Header';
 import { isRemoved, QueryFallback } from '../ui/QueryFallback';
 import { Screen } from '../ui/Screen';
 import { ScrollScreen } from '../ui/ScrollScreen';
-import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
-import { Text } from '../ui/Text';
-import { EntryActions } from './EntryActions';
+import { EntryHeader } from './EntryHeader';
+import { EntrySkeleton } from './EntrySkeleton';
 
 type EntryLayoutProps<Type extends Entry['type']> = {
   type: Type;
@@ -53,15 +51,6 @@ export function EntryLayout<Type extends Entry['type']>({
       </ScrollScreen>
     );
   }
-  const header = (
-    <Header actions={<EntryActions entry={entry} />}>
-      {isTitleScrolledAway && (
-        <Text variant="caption" weight="semibold" numberOfLines={2} maxFontSizeMultiplier={1.1}>
-          {formatShortName(entry)}
-        </Text>
-      )}
-    </Header>
-  );
   const footer = (
     <View className="flex-row flex-wrap gap-3">
       {renderSecondaryAction?.(entry)}
@@ -69,7 +58,11 @@ export function EntryLayout<Type extends Entry['type']>({
     </View>
   );
   return (
-    <Screen header={header} footer={footer} savedAt={entryQuery.dataUpdatedAt}>
+    <Screen
+      header={<EntryHeader entry={entry} showsName={isTitleScrolledAway} />}
+      footer={footer}
+      savedAt={entryQuery.dataUpdatedAt}
+    >
       <ReviewList
         entry={entry}
         query={reviewsQuery}
@@ -94,17 +87,5 @@ function RateButton({ entry }: { entry: Entry }): ReactElement {
       isDisabled={isReadOnly || entry.status === 'rejected'}
       onPress={() => openReviewForm(entry)}
     />
-  );
-}
-
-function EntrySkeleton(): ReactElement {
-  return (
-    <Skeleton>
-      <SkeletonBlock className="h-7 w-3/5 rounded-full" />
-      <SkeletonBlock className="h-4 w-4/5 rounded-full" />
-      <SkeletonBlock className="h-[340px] rounded-hero" />
-      <SkeletonBlock className="h-9 w-2/3 rounded-full" />
-      <SkeletonBlock className="h-40 rounded-card" />
-    </Skeleton>
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { getLocalizedName } from '../../locales/format';
 import type { Schemas } from '../../services/api/types';
 import { openEntry } from '../../services/search/openEntry';
+import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
 import { Icon } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
@@ -22,7 +23,7 @@ export function EntryTitle({ title, detail, university, status }: EntryTitleProp
   return (
     <View className="gap-3">
       <View>
-        <Text variant="figure" role="heading" maxFontSizeMultiplier={1.4}>
+        <Text variant="figure" role="heading" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {title}
         </Text>
         <View className="flex-row flex-wrap items-center gap-x-3">
@@ -35,7 +36,7 @@ export function EntryTitle({ title, detail, university, status }: EntryTitleProp
             <Touchable
               role="link"
               onPress={() => openEntry({ type: 'university', id: university.id })}
-              className="-my-2.5 max-w-full flex-row items-center gap-1.5 py-2.5"
+              className="-my-2.5 min-h-11 max-w-full flex-row items-center gap-1.5 py-2.5"
             >
               <Icon name="school" size={15} tone="link" />
               <Text weight="semibold" tone="link" className="shrink">

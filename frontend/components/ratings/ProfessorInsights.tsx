@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import type { Schemas } from '../../services/api/types';
 import { formatEntryName, formatTerm } from '../../services/ratings/labels';
 import { openEntry } from '../../services/search/openEntry';
@@ -18,9 +18,10 @@ import { ColumnChart } from './ColumnChart';
 
 const SHOWN_COURSE_COUNT = 3;
 const SHOWN_TERM_COUNT = 8;
+const MAX_SCROLLING_WIDTH = 600;
 const CARD_CLASS = 'w-[276px] grow';
 
-/** The cards that break a professor's reviews down by course, grade and term. They scroll sideways. */
+/** The cards that break a professor's reviews down by course, grade and term. */
 export function ProfessorInsights({ professor }: { professor: Schemas['Professor'] }): ReactElement | null {
   const { t } = useTranslation();
   const { courses, grades, terms } = professor;
@@ -36,12 +37,7 @@ export function ProfessorInsights({ professor }: { professor: Schemas['Professor
     .map(({ term, avgQuality }) => ({ label: formatTerm(term), value: avgQuality }));
   const trendDescription = termPoints.map(({ label, value }) => `${label}: ${formatScore(value)}`).join(', ');
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      className="-mx-5"
-      contentContainerClassName="grow gap-3 px-5"
-    >
+    <CardRow>
       {courses.length > 0 && <CoursesCard courses={courses} />}
       {grades.length > 0 && (
         <Card className={CARD_CLASS}>
@@ -55,6 +51,22 @@ export function ProfessorInsights({ professor }: { professor: Schemas['Professor
           <TrendChart points={termPoints} domain={[1, MAX_SCORE]} description={trendDescription} height={132} />
         </Card>
       )}
+    </CardRow>
+  );
+}
+
+/** The cards scroll sideways on a phone. On a wider screen they wrap, since the column ends before the screen does. */
+function CardRow({ children }: PropsWithChildren): ReactElement {
+  const { width } = useWindowDimensions();
+  if (width > MAX_SCROLLING_WIDTH) return <View className="flex-row flex-wrap gap-3">{children}</View>;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      className="-mx-5"
+      contentContainerClassName="grow gap-3 px-5"
+    >
+      {children}
     </ScrollView>
   );
 }

@@ -10,7 +10,6 @@ import { formatTerm } from '../../services/ratings/labels';
 import { showToast } from '../../stores/overlays';
 import { GRADES } from '../../utils/reviews/scores';
 import { listRecentTerms } from '../../utils/reviews/terms';
-import { ChipRow } from '../ratings/ChipRow';
 import { Chip } from '../ui/Chip';
 import { Field } from '../ui/Field';
 import { SegmentedControl } from '../ui/SegmentedControl';
@@ -20,11 +19,6 @@ import { Text } from '../ui/Text';
 type FieldProps = { control: Control<ReviewValues> };
 
 const TAG_LIMIT = limits.ReviewCreation.tags.maxItems;
-/** The contract lists the favorable tags first, then as many cautionary ones. */
-const TAG_ROWS = [
-  reviewTagValues.slice(0, reviewTagValues.length / 2),
-  reviewTagValues.slice(reviewTagValues.length / 2),
-];
 const NO_GRADE = 'none';
 
 export function TermField({ control }: FieldProps): ReactElement {
@@ -77,18 +71,14 @@ export function TagsField({ control }: FieldProps): ReactElement {
 
   return (
     <Field label={t('reviews.form.tags', { limit: TAG_LIMIT })}>
-      <View>
-        {TAG_ROWS.map((tags) => (
-          <ChipRow key={tags[0]}>
-            {tags.map((tag) => (
-              <Chip
-                key={tag}
-                label={t(`reviews.tags.${tag}`)}
-                isSelected={field.value.includes(tag)}
-                onPress={() => toggleTag(tag)}
-              />
-            ))}
-          </ChipRow>
+      <View className="flex-row flex-wrap gap-x-2">
+        {reviewTagValues.map((tag) => (
+          <Chip
+            key={tag}
+            label={t(`reviews.tags.${tag}`)}
+            isSelected={field.value.includes(tag)}
+            onPress={() => toggleTag(tag)}
+          />
         ))}
       </View>
     </Field>

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { formatMonth } from '../../locales/format';
 import type { Schemas } from '../../services/api/types';
 import { formatTerm } from '../../services/ratings/labels';
-import { SCORE_NAMES } from '../../utils/reviews/scores';
 import { joinDetails } from '../../utils/text';
 import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
@@ -14,6 +13,7 @@ import { StatusLabel } from '../ui/StatusLabel';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { AuthorActions, ReaderActions } from './ReviewActions';
+import { ReviewFacts } from './ReviewFacts';
 
 type Review = Schemas['Review'];
 
@@ -52,7 +52,7 @@ export const ReviewCard = memo(function ReviewCard({ review, target }: ReviewCar
       <Text align="content">{review.text}</Text>
       <ReviewFacts review={review} />
       <View className="-mt-1 flex-row flex-wrap items-center justify-end gap-x-2">
-        <Text variant="caption" tone="muted" className="grow">
+        <Text variant="caption" tone="muted" className="min-w-[35%] flex-1">
           {courseAndTerm ? month : ''}
         </Text>
         {review.isMine ? <AuthorActions review={review} /> : <ReaderActions review={review} />}
@@ -68,28 +68,6 @@ function AuthorLabel({ review }: { review: Review }): ReactElement {
       {review.isMine && <StatusLabel icon="person-circle" tone="link" label={t('reviews.yours')} />}
       {review.isVerified && <StatusLabel icon="shield-checkmark" tone="success" label={t('common.verifiedStudent')} />}
       {!review.isMine && !review.isVerified && <StatusLabel icon="person-outline" label={t('reviews.student')} />}
-    </View>
-  );
-}
-
-/** The scores that the badge does not show, the take-again answer and the tags. */
-function ReviewFacts({ review }: { review: Review }): ReactElement {
-  const { t } = useTranslation();
-  const scoreNames = SCORE_NAMES[review.targetType].filter((name) => name !== 'quality' && name !== 'rating');
-  const facts = [
-    ...scoreNames.map((name) => `${t(`reviews.scores.${name}`)} ${review.scores[name]}`),
-    ...(review.wouldTakeAgain === undefined
-      ? []
-      : [t(review.wouldTakeAgain ? 'reviews.wouldTakeAgain' : 'reviews.wouldNotTakeAgain')]),
-    ...review.tags.map((tag) => t(`reviews.tags.${tag}`)),
-  ];
-  return (
-    <View className="flex-row flex-wrap gap-1.5">
-      {facts.map((fact) => (
-        <View key={fact} className="max-w-full rounded-full bg-surface px-2.5 py-1">
-          <Text variant="small">{fact}</Text>
-        </View>
-      ))}
     </View>
   );
 }

@@ -63,7 +63,6 @@ export function ReviewForm({ entry }: { entry: Entry }): ReactElement {
           <CourseField control={control} professor={entry} />
           <TermField control={control} />
           <TakeAgainField control={control} />
-          <TagsField control={control} />
         </>
       )}
       <FormTextField
@@ -75,7 +74,12 @@ export function ReviewForm({ entry }: { entry: Entry }): ReactElement {
         characterLimit={limits.ReviewCreation.text.maxLength}
         multiline
       />
-      {entry.type === 'professor' && <GradeField control={control} />}
+      {entry.type === 'professor' && (
+        <>
+          <TagsField control={control} />
+          <GradeField control={control} />
+        </>
+      )}
     </ScrollScreen>
   );
 }

@@ -33,7 +33,7 @@ function SheetSearch({ placeholder, renderResults, suggestion }: SheetSearchProp
   const results = useMemo(() => renderResults(searchText), [renderResults, searchText]);
   return (
     // A full height keeps the sheet still while the number of results changes.
-    <View className="gap-1" style={{ minHeight: height * 0.85 }}>
+    <View className="gap-1" style={{ minHeight: height }}>
       <SearchField
         placeholder={placeholder}
         value={typedText}

@@ -19,7 +19,7 @@ const reportSchema = z.object({
   note: createTextSchema(limits.ReportRequest.note),
 });
 
-export type ReportForm = DraftForm<z.input<typeof reportSchema>, { reason: Schemas['ReportReason']; note: string }>;
+type ReportForm = DraftForm<z.input<typeof reportSchema>, { reason: Schemas['ReportReason']; note: string }>;
 
 export function useReportForm({ targetType, targetId }: ReportTarget, onClose: () => void): ReportForm {
   const reportForm: ReportForm = useDraftForm({

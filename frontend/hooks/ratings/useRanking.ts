@@ -3,7 +3,7 @@ import { api } from '../../services/api/client';
 import type { Schemas } from '../../services/api/types';
 import { type PagedQuery, usePagedQuery } from '../usePagedQuery';
 
-export type RankingFilters = { sort: Schemas['EntrySort']; department?: string };
+type RankingFilters = { sort: Schemas['EntrySort']; department?: string };
 type Ranking = { query: PagedQuery<Schemas['EntrySummary']>; departments: string[] };
 
 export const DEFAULT_RANKING_FILTERS: RankingFilters = { sort: 'top' };

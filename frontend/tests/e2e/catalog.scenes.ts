@@ -4,6 +4,7 @@ import type { Schemas } from '../../services/api/types';
 import { callApi } from './support/accounts';
 import { pressButton } from './support/fixtures';
 import { defineScenes } from './support/scenes';
+import { waitForSearchSheet } from './support/search';
 
 const LONG_NAME = 'Abdulrahman bin Abdulaziz bin Mohammed Al-Qahtani '.repeat(5);
 
@@ -20,8 +21,7 @@ function openCitySheet(page: Page, t: TFunction) {
 
 async function searchCity(page: Page, t: TFunction, text: string) {
   await openCitySheet(page, t);
-  // A click waits for the sheet to stop moving; focusing it earlier would make the browser scroll the page.
-  await page.getByRole('searchbox').click();
+  await waitForSearchSheet(page);
   await page.getByRole('searchbox').fill(text);
 }
 

@@ -4,6 +4,7 @@ import { createAccount } from './support/accounts';
 import { findText, pressButton } from './support/fixtures';
 import { stallApi } from './support/network';
 import { defineScenes } from './support/scenes';
+import { waitForSearchSheet } from './support/search';
 
 async function searchFor(page: Page, text: string) {
   const response = page.waitForResponse((response) => new URL(response.url()).searchParams.get('q') === text);
@@ -28,8 +29,7 @@ async function searchMyProfessors(page: Page, t: TFunction, text: string) {
 
 async function searchUniversities(page: Page, t: TFunction, text: string) {
   await pressButton(page, new RegExp(`${t('search.picker.title')}$`));
-  // A click waits for the sheet to stop moving; focusing it earlier would make the browser scroll the page.
-  await page.getByRole('searchbox').click();
+  await waitForSearchSheet(page);
   await searchFor(page, text);
 }
 

@@ -9,15 +9,17 @@ export type TileSet = {
 };
 
 /** `scale` is in dp per degree of latitude. */
-export type Viewport = Coordinates & { width: number; height: number; scale: number };
+type Viewport = Coordinates & { width: number; height: number; scale: number };
 
 /** The offsets are in dp from the center of the viewport. */
 export type PlacedLabel = TileLabel & { offsetX: number; offsetY: number };
 
-export type MapLayout = { landPath: string; viewBox: string; labels: PlacedLabel[] };
+type MapLayout = { landPath: string; viewBox: string; labels: PlacedLabel[] };
 
-export const LABEL_WIDTH = 84;
+export const LABEL_WIDTH = 96;
 const LABEL_HEIGHT = 28;
+/** A label hangs below its point, so this is a little above the center of the pin's caption. */
+const CAPTION_OFFSET_Y = -36;
 const MAX_LABEL_COUNT = 8;
 
 function listIndexes(from: number, to: number): number[] {
@@ -31,7 +33,7 @@ function selectLabels(candidates: PlacedLabel[], { width, height }: Viewport): P
   // The pin, its caption, and the zoom icon, which is in either top corner depending on the language.
   const controls = [
     { offsetX: 0, offsetY: 0 },
-    { offsetX: 0, offsetY: -LABEL_HEIGHT },
+    { offsetX: 0, offsetY: CAPTION_OFFSET_Y },
     { offsetX: -width / 2, offsetY: -maxOffsetY },
     { offsetX: width / 2, offsetY: -maxOffsetY },
   ];

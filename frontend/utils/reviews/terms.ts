@@ -2,7 +2,7 @@
 const SEASON_START_MONTHS = { winter: 0, spring: 0, summer: 5, fall: 7 };
 const OFFERED_YEAR_COUNT = 7;
 
-export type Season = keyof typeof SEASON_START_MONTHS;
+type Season = keyof typeof SEASON_START_MONTHS;
 
 /** Returns the terms that have started, such as `2026-fall`, newest first. */
 export function listRecentTerms(now: Date): string[] {

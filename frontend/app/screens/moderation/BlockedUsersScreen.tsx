@@ -24,7 +24,7 @@ function BlockedUserRow({ user }: { user: Schemas['BlockedUser'] }): ReactElemen
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-3 border-b border-outline py-3">
       <Avatar name={user.displayName} size={44} />
-      <View className="min-w-[40%] flex-1">
+      <View className="min-w-[36%] flex-1">
         <Text variant="label">{user.displayName}</Text>
         <Text variant="caption" tone="muted">
           {t('moderation.block.since', { date: formatDate(user.blockedAt) })}

@@ -1,7 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChipRow } from '../../../components/ratings/ChipRow';
+import { View } from 'react-native';
 import { EntryLayout } from '../../../components/ratings/EntryLayout';
 import { EntryTitle } from '../../../components/ratings/EntryTitle';
 import { ProfessorInsights } from '../../../components/ratings/ProfessorInsights';
@@ -15,7 +15,7 @@ import { formatDepartment } from '../../../services/ratings/labels';
 import { openComparison } from '../../../services/ratings/navigation';
 import { formatPercent, formatScore } from '../../../utils/ratings/figures';
 
-const SHOWN_TAG_COUNT = 6;
+const SHOWN_TAG_COUNT = 4;
 const HIGH_TAKE_AGAIN_PERCENT = 75;
 
 export function ProfessorScreen({ route: { params } }: StaticScreenProps<{ id: string }>): ReactElement {
@@ -61,11 +61,11 @@ function ProfessorSummary({ professor }: { professor: Schemas['Professor'] }): R
         starCounts={professor.starCounts}
       />
       {tags.length > 0 && (
-        <ChipRow>
+        <View className="-my-1 flex-row flex-wrap gap-x-2">
           {tags.slice(0, SHOWN_TAG_COUNT).map(({ tag, count }) => (
             <Chip key={tag} label={`${t(`reviews.tags.${tag}`)} ${formatCount(count)}`} />
           ))}
-        </ChipRow>
+        </View>
       )}
       <ProfessorInsights professor={professor} />
     </>

@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ChipRow } from '../../../components/ratings/ChipRow';
 import { EntryRow } from '../../../components/search/EntryRow';
 import { MenuChip } from '../../../components/ratings/MenuChip';
 import { UpdatingIndicator } from '../../../components/search/UpdatingIndicator';
@@ -19,6 +20,7 @@ import type { Schemas } from '../../../services/api/types';
 import { openSuggestEntry } from '../../../services/catalog/suggest';
 import { buildEntryQuery } from '../../../services/ratings/entries';
 import { formatDepartment } from '../../../services/ratings/labels';
+import { MAX_COMPACT_FONT_SCALE } from '../../../theme/typography';
 
 type UniversityEntriesScreenProps = StaticScreenProps<{ id: string; type: Schemas['SavedEntryType'] }>;
 
@@ -39,38 +41,49 @@ export function UniversityEntriesScreen({ route: { params } }: UniversityEntries
     ...departments.map((value) => ({ value, label: type === 'professor' ? formatDepartment(value) : value })),
   ];
 
+  const isEmpty = query.data?.length === 0 && departments.length === 0;
   const isWeighted = Boolean(query.data?.[0]?.reviewCount) && (filters.sort === 'top' || filters.sort === 'easiest');
 
   const header = (
     <Header>
-      <Text variant="heading" role="heading" align="center" maxFontSizeMultiplier={1.4}>
+      <Text variant="heading" role="heading" align="center" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {t(`ratings.${type}s`)}
       </Text>
-      <Text variant="caption" tone="muted" align="center" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+      <Text
+        variant="caption"
+        tone="muted"
+        align="center"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
         {university ? getLocalizedName(university) : ' '}
       </Text>
     </Header>
   );
   return (
     <Screen header={header} savedAt={query.dataUpdatedAt}>
-      <View className="flex-row flex-wrap gap-x-2 px-5 pb-1">
-        <MenuChip
-          title={t('ratings.list.sortBy')}
-          icon="swap-vertical"
-          options={entrySortValues.map((value) => ({ value, label: t(`ratings.list.sorts.${value}`) }))}
-          value={filters.sort}
-          onChange={(sort) => setFilters({ ...filters, sort })}
-        />
-        {departments.length > 0 && (
-          <MenuChip
-            title={t('ratings.list.department')}
-            icon="library-outline"
-            options={departmentOptions}
-            value={filters.department}
-            onChange={(department) => setFilters({ ...filters, department })}
-          />
-        )}
-      </View>
+      {!isEmpty && (
+        <View className="px-5 pb-1">
+          <ChipRow>
+            <MenuChip
+              title={t('ratings.list.sortBy')}
+              icon="swap-vertical"
+              options={entrySortValues.map((value) => ({ value, label: t(`ratings.list.sorts.${value}`) }))}
+              value={filters.sort}
+              onChange={(sort) => setFilters({ ...filters, sort })}
+            />
+            {departments.length > 0 && (
+              <MenuChip
+                title={t('ratings.list.department')}
+                icon="library-outline"
+                options={departmentOptions}
+                value={filters.department}
+                onChange={(department) => setFilters({ ...filters, department })}
+              />
+            )}
+          </ChipRow>
+        </View>
+      )}
       <View className="flex-1">
         <PagedList
           // A new order starts at the top.

@@ -6,7 +6,6 @@ import type { PagedQuery } from '../../hooks/usePagedQuery';
 import { formatCount } from '../../locales/format';
 import type { Schemas } from '../../services/api/types';
 import { openSuggestEntry } from '../../services/catalog/suggest';
-import { joinDetails } from '../../utils/text';
 import { EntryRow } from '../search/EntryRow';
 import { Button } from '../ui/Button';
 import { QueryFallback } from '../ui/QueryFallback';
@@ -41,7 +40,7 @@ export function RankingPreview({ university, type, query }: RankingPreviewProps)
   return (
     <View>
       <SectionHeader
-        title={joinDetails(title, formatCount(entryCount))}
+        title={`${title} (${formatCount(entryCount)})`}
         action={<Button variant="link" label={t('common.seeAll')} onPress={openList} />}
       />
       {!query.data && (

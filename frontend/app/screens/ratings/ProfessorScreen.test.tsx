@@ -105,13 +105,13 @@ test('a late response that predates a vote does not erase it', async () => {
   await openProfessor();
   await screen.findByText('Helpful · 2');
   const lateResponse = await startStalledRefetch('/reviews');
-  replyWithItems('/reviews', [buildReview({ isHelpful: true, helpfulCount: 3 })]);
+  replyWithItems('/reviews', [buildReview({ text: 'Edited.', isHelpful: true, helpfulCount: 3 })]);
   fireEvent.press(screen.getByRole('checkbox', { name: 'Helpful · 2' }));
   await waitUntilWritten();
 
-  await act(async () => lateResponse.send([200, { items: [buildReview()], nextPage: null }]));
+  await act(async () => lateResponse.send([200, { items: [buildReview({ text: 'Edited.' })], nextPage: null }]));
 
-  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  await screen.findByText('Edited.');
   expect(screen.getByRole('checkbox', { name: 'Helpful · 3' })).toBeChecked();
 });
 
@@ -120,13 +120,13 @@ test('a late response that predates a save does not erase it', async () => {
   replyWithItems('/me/saved-entries', []);
   await openProfessor();
   const lateResponse = await startStalledRefetch('/professors/professor-1');
-  replyWithProfessor({ isSaved: true });
+  replyWithProfessor({ department: 'Law', isSaved: true });
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
   await waitUntilWritten();
 
-  await act(async () => lateResponse.send([200, buildProfessor()]));
+  await act(async () => lateResponse.send([200, buildProfessor({ department: 'Law' })]));
 
-  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  await screen.findByText('Law');
   expect(screen.getByRole('button', { name: 'Remove from saved' })).toBeOnTheScreen();
 });
 

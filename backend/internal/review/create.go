@@ -69,8 +69,11 @@ func insertIfAbsent(tx *gorm.DB, review model.Review) (stored model.Review, err 
 	if err := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&review).Error; err != nil {
 		return stored, err
 	}
-	err = findStored().Error
-	return stored, err
+	if result := findStored(); result.Error != nil || result.RowsAffected > 0 {
+		return stored, result.Error
+	}
+	// The insert conflicted with a concurrent review, which has since been deleted.
+	return insertIfAbsent(tx, review)
 }
 
 // resolveReferences points the review at the surviving target and course, and sets its verified badge.

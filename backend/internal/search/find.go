@@ -56,6 +56,7 @@ func findCandidates(db *gorm.DB, steps []step, preferences model.StringArray, sc
 	var matches, broadFlags, skipCounts model.StringArray
 	for _, step := range steps {
 		match := requireAll(step.match, scope.buildTypeCondition())
+		// Steps repeat when a word has no other spelling, or when the widest region is a university.
 		if step.match == "" || slices.Contains(matches, match) {
 			continue
 		}

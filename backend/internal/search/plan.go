@@ -57,10 +57,12 @@ func planSearch(parsed query, scope scope) []step {
 	for _, terms := range [][]string{corrections[:bestCount], corrections[bestCount:]} {
 		steps = append(steps, step{widest.requireAnyName(terms), false, skipAfterPages})
 	}
+	if wordCount > 1 {
+		// Few names are similar in several words, so one scan finds them all, the nearest included.
+		return append(steps, step{parsed.requireWords(widest, listSimilarTerms, 0, 0), false, skipAfterOnePage})
+	}
 	for _, region := range regions {
-		if !region.isUniversity {
-			steps = append(steps, step{parsed.requireWords(region, listSimilarTerms, 0, 0), wordCount == 1, skipAfterOnePage})
-		}
+		steps = append(steps, step{parsed.requireWords(region, listSimilarTerms, 0, 0), true, skipAfterPages})
 	}
 	return steps
 }

@@ -52,6 +52,17 @@ func TestAMisspeltNameIsFoundAmongLongerNamesWithTheSameWords(t *testing.T) {
 	assert.Equal(t, "Ahmed Hassan", searchNames(server.NewGuest(), "ahmed hsasan")[0])
 }
 
+func TestAPageOfSimilarNamesAtHomeDoesNotHideOneAbroad(t *testing.T) {
+	server := testserver.New(t)
+	createNamesakes(t, server, server.CreateUniversity(), "Khaled Saleh Nasser", 21)
+	abroad := server.CreateProfessor(server.CreateUniversity(inJordan), "Khaled Saleh Nassar")
+	student := server.NewStudent(server.CreateUniversity())
+
+	secondPage := "page=" + *searchPage(student, "khalid nassar").NextPage
+
+	assert.Contains(t, searchIDs(student, "khalid nassar", secondPage), abroad.ID)
+}
+
 func TestASharedAcronymFindsTheUniversityWithAnArabicNameFirst(t *testing.T) {
 	server := testserver.New(t)
 	for name, nameAr := range map[string]string{"Kelp Shore University": "", "Khor Salwa University": "جامعة خور سلوى"} {

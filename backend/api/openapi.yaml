@@ -3394,6 +3394,10 @@ components:
           type: integer
           nullable: true
           description: Null unless the entry is a reviewed professor.
+        avgDifficulty:
+          type: number
+          format: double
+          description: Only in the `easiest` order, for an entry with reviews.
     EntrySort:
       description: "`top` (the default) and `easiest` weigh the review count, and put entries with no reviews last."
       type: string

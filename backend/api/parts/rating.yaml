@@ -125,6 +125,7 @@ components:
         score: { type: number, format: double, nullable: true, description: The overall average; null with no reviews. }
         reviewCount: { type: integer }
         takeAgainPct: { type: integer, nullable: true, description: Null unless the entry is a reviewed professor. }
+        avgDifficulty: { type: number, format: double, description: 'Only in the `easiest` order, for an entry with reviews.' }
     EntrySort:
       description: '`top` (the default) and `easiest` weigh the review count, and put entries with no reviews last.'
       type: string

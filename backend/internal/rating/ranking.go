@@ -29,8 +29,9 @@ type rankingCursor struct {
 
 type rankingRow struct {
 	SummaryRow
-	SortValue float64
-	SortName  string
+	AvgDifficulty *float64
+	SortValue     float64
+	SortName      string
 }
 
 // RankingParams are the query parameters of both lists of a university.
@@ -50,7 +51,8 @@ func (service *Service) ListRanking(
 	}
 	var rows []rankingRow
 	err = db.Raw(`
-		SELECT `+summaryColumns+`, ranked.sort_value, ranked.sort_name
+		SELECT `+summaryColumns+`, round_mean(stats.difficulty_sum, stats.review_count) AS avg_difficulty,
+			ranked.sort_value, ranked.sort_name
 		FROM (?) ranked JOIN entries ON entries.id = ranked.target_id `+summaryJoins+`
 		ORDER BY ranked.sort_value, ranked.sort_name, ranked.target_id`,
 		selectRanked(db, universityID, entryType, params, after)).Scan(&rows).Error
@@ -63,6 +65,9 @@ func (service *Service) ListRanking(
 	page := api.UniversityEntryPage{Items: make([]api.EntrySummary, len(rows)), NextPage: nextPage}
 	for index, row := range rows {
 		page.Items[index] = row.toSummary()
+		if params.Sort != nil && *params.Sort == api.EntrySortEasiest {
+			page.Items[index].AvgDifficulty = row.AvgDifficulty
+		}
 	}
 	if err == nil && after == nil {
 		page.Departments, err = ListDepartments(db, universityID, entryType)

@@ -52,6 +52,15 @@ func TestEachSortOrdersTheProfessors(t *testing.T) {
 	}
 }
 
+func TestTheEasiestOrderHasTheMeanDifficulty(t *testing.T) {
+	campus := testserver.New(t).CreateCampus()
+	for _, difficulty := range []int{1, 2} {
+		campus.AddReview(4, JSON{"scores": JSON{"quality": 4, "difficulty": difficulty}})
+	}
+
+	assert.Equal(t, new(1.5), getRanking(campus, "/professors?sort=easiest").Items[0].AvgDifficulty)
+}
+
 func TestPagingReturnsEachTiedProfessorOnce(t *testing.T) {
 	campus := testserver.New(t).CreateCampus()
 	expected := []string{campus.Professor.ID}

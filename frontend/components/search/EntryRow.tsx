@@ -5,6 +5,7 @@ import type { Schemas } from '../../services/api/types';
 import { formatReviewSummary } from '../../services/ratings/labels';
 import { formatEntryDetails } from '../../services/search/entryDetails';
 import { openEntry } from '../../services/search/openEntry';
+import { formatScore } from '../../utils/ratings/figures';
 import { joinDetails } from '../../utils/text';
 import { ScoreRow } from '../ratings/ScoreRow';
 import { StatusLabel } from '../ui/StatusLabel';
@@ -25,12 +26,14 @@ export const EntryRow = memo(function EntryRow({
 }: EntryRowProps): ReactElement {
   const { t } = useTranslation();
   const isPending = entry.status === 'pending';
+  const difficulty =
+    entry.avgDifficulty !== undefined && t('ratings.difficultyValue', { score: formatScore(entry.avgDifficulty) });
   return (
     <ScoreRow
       score={entry.score}
       title={getLocalizedName(entry)}
       details={[
-        joinDetails(entry.code, formatEntryDetails(entry, showsUniversity)),
+        joinDetails(entry.code, formatEntryDetails(entry, showsUniversity), difficulty),
         !isPending && formatReviewSummary(entry),
       ]}
       onPress={() => onPress(entry)}

@@ -18,3 +18,11 @@ test.each([
 
   await waitFor(() => expect(getLastQuery(PATH)).toMatchObject(expectedQuery));
 });
+
+test('a row of the easiest order shows its difficulty', async () => {
+  server.onGet(PATH).reply(200, { items: [buildProfessorSummary({ avgDifficulty: 2 })], nextPage: null });
+
+  await renderApp('UniversityEntries', { params: { id: 'university-1', type: 'professor' } });
+
+  expect(await screen.findByText(/Difficulty 2\.0/)).toBeOnTheScreen();
+});

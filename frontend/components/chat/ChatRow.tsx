@@ -22,7 +22,7 @@ function PrefixedLine({ prefix, text, ...style }: PrefixedText & Pick<TextProps,
   return (
     <View className="flex-row gap-1">
       {prefix ? (
-        <Text variant="caption" {...style}>
+        <Text variant="caption" className="shrink-0" {...style}>
           {prefix}
         </Text>
       ) : null}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatPrice } from '../../locales/formatPrice';
 import type { Schemas } from '../../services/api/types';
+import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
 import { joinDetails } from '../../utils/text';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -25,11 +26,11 @@ export const ListingRow = memo(function ListingRow({ listing, className = '' }: 
     >
       <ListingThumbnail listing={listing} />
       <View className="flex-1">
-        <Text variant="label" numberOfLines={2}>
+        <Text variant="label" numberOfLines={2} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {listing.title}
         </Text>
         <View className="flex-row flex-wrap items-center gap-x-2">
-          <Text variant="caption" tone="muted" className="shrink">
+          <Text variant="caption" tone="muted" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} className="shrink">
             {joinDetails(formatPrice(listing), t(`market.conditions.${listing.condition}`))}
           </Text>
           <ListingStatusBadge status={listing.status} />

@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../services/api/types';
+import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
 import { joinDetails } from '../../utils/text';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -33,8 +34,10 @@ export const ListingTile = memo(function ListingTile({ listing }: { listing: Sch
         </View>
       </View>
       <ListingPrice listing={listing} variant="heading" />
-      <Text numberOfLines={2}>{listing.title}</Text>
-      <Text variant="caption" tone="muted" numberOfLines={2}>
+      <Text numberOfLines={2} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+        {listing.title}
+      </Text>
+      <Text variant="caption" tone="muted" numberOfLines={2} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {joinDetails(listing.courseCode, t(`market.conditions.${listing.condition}`))}
       </Text>
     </Touchable>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Schemas } from '../../services/api/types';
+import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
 import { joinDetails } from '../../utils/text';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -16,6 +17,7 @@ export function SellerRating({ seller }: { seller: Schemas['Seller'] }): ReactEl
       <Text
         variant="caption"
         tone="muted"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         className="shrink"
         accessibilityHint={rating && t('market.sale.ratingLabel', { rating })}
       >

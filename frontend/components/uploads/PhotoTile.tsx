@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { PendingPhoto } from '../../hooks/uploads/usePhotoUploads';
+import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
 import { Icon } from '../ui/Icon';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
@@ -46,7 +47,7 @@ export function PendingPreview({ photo, position, onRetry }: PendingPreviewProps
           className="flex-1 items-center justify-end bg-black/70 pb-4"
         >
           <Icon name="refresh" size={24} tone="onAccent" />
-          <Text variant="small" tone="onAccent" align="center">
+          <Text variant="small" tone="onAccent" align="center" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
             {t('common.retry')}
           </Text>
         </Touchable>

@@ -6,7 +6,7 @@ import { showError } from '../../services/api/errors';
 import { limits } from '../../services/api/limits.gen';
 import type { Schemas } from '../../services/api/types';
 import { sendMessage } from '../../services/chat/sender';
-import { unblockUser } from '../../services/moderation/report';
+import { unblockUser } from '../../services/moderation/blocks';
 import { getDraft, removeDraft, saveDraft } from '../../stores/drafts';
 import { getAccountId } from '../../stores/session';
 import { Button } from '../ui/Button';

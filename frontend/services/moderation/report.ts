@@ -2,8 +2,6 @@ import { reportTarget$, type ReportTarget } from '../../stores/moderation/report
 import { session$ } from '../../stores/session';
 import { runAsStudent } from '../account/access';
 
-export { confirmBlock, unblockUser } from './blocks';
-
 export function openReportSheet(target: ReportTarget): void {
   const openSheet = (): void => void reportTarget$.set(target);
   // A suspended user cannot report, but the sheet still lets them block.

@@ -53,7 +53,7 @@ func (service *Service) ListRanking(
 	err = db.Raw(`
 		SELECT `+summaryColumns+`, round_mean(stats.difficulty_sum, stats.review_count) AS avg_difficulty,
 			ranked.sort_value, ranked.sort_name
-		FROM (?) ranked JOIN entries ON entries.id = ranked.target_id `+summaryJoins+`
+		FROM (?) ranked `+joinSummaries("ranked.target_id")+`
 		ORDER BY ranked.sort_value, ranked.sort_name, ranked.target_id`,
 		selectRanked(db, universityID, entryType, params, after)).Scan(&rows).Error
 	if err != nil {

@@ -20,7 +20,7 @@ const maxSavedCount = 100
 func (service *Service) ListSaved(ctx context.Context, user *model.User) (api.SavedEntryPage, error) {
 	summaries, err := scanSummaries(service.DB.WithContext(ctx).Raw(`
 		SELECT `+summaryColumns+`
-		FROM saved_entries saved JOIN entries ON entries.id = saved.target_id `+summaryJoins+`
+		FROM saved_entries saved `+joinSummaries("saved.target_id")+`
 		WHERE saved.user_id = ? AND (entries.status = 'approved' OR entries.suggested_by_id = saved.user_id)
 		ORDER BY saved.created_at DESC, saved.target_id`, user.ID))
 	return api.SavedEntryPage{Items: summaries}, err

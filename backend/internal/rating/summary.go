@@ -24,6 +24,12 @@ const summaryJoins = `
 	JOIN universities university ON university.id = entries.university_id
 	LEFT JOIN entry_stats stats ON stats.target_id = entries.id`
 
+// joinSummaries joins the tables of summaryColumns to the entry IDs in idColumn. Without the LIMIT, PostgreSQL
+// expects thousands of rows of the view entries for each ID, and may then read all of entry_stats.
+func joinSummaries(idColumn string) string {
+	return " CROSS JOIN LATERAL (SELECT * FROM entries WHERE id = " + idColumn + " LIMIT 1) entries " + summaryJoins
+}
+
 // SummaryRow is the result of summaryColumns. It is exported because GORM skips an unexported embedded struct.
 type SummaryRow struct {
 	ID               string
@@ -50,8 +56,7 @@ func LoadSummaries(ctx context.Context, db *gorm.DB, ids []string) ([]api.EntryS
 	// The subquery hides the array's length from the planner, which otherwise plans each short list anew.
 	return scanSummaries(db.WithContext(ctx).Raw(`
 		SELECT `+summaryColumns+`
-		FROM unnest((SELECT ?::uuid[])) WITH ORDINALITY AS requested (id, position)
-		JOIN entries USING (id) `+summaryJoins+`
+		FROM unnest((SELECT ?::uuid[])) WITH ORDINALITY AS requested (id, position) `+joinSummaries("requested.id")+`
 		ORDER BY position`, model.StringArray(ids)))
 }
 

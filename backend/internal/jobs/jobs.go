@@ -47,6 +47,9 @@ func (queue *Queue) Enqueue(ctx context.Context, taskName string) {
 
 // Start runs the workers and the schedules of tasks. The returned function waits for running jobs.
 func (queue *Queue) Start(ctx context.Context, tasks []platform.Task) (stop func(), err error) {
+	if len(tasks) == 0 {
+		return func() {}, nil // A worker would take the jobs of other replicas and fail them.
+	}
 	handlers := asynq.NewServeMux()
 	scheduler := cron.New(cron.WithLocation(time.UTC))
 	for _, task := range tasks {

@@ -5,7 +5,7 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { useSelector } from '@legendapp/state/react';
-import { type PropsWithChildren, type ReactElement, useEffect, useId, useRef } from 'react';
+import { type PropsWithChildren, type ReactElement, useEffect, useId, useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -41,12 +41,15 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
   const isMounted = useRef(false);
   const isCovered = useIsCovered();
 
-  useEffect(() => {
+  useLayoutEffect(() => {
+    const sheet = modal.current;
     isMounted.current = true;
     Keyboard.dismiss();
-    modal.current?.present();
+    sheet?.present();
     return () => {
       isMounted.current = false;
+      // The library's own close on unmount is cancelled when the keyboard hides, which leaves the sheet in its portal.
+      sheet?.dismiss();
     };
   }, []);
 

@@ -54,7 +54,7 @@ export function ListingFields({ form: { control, setFocus, setValue } }: Listing
           control={control}
           name="currency"
           rules={{ deps: 'price' }}
-          render={({ field }) => <CurrencySelect value={field.value} onChange={field.onChange} className="min-w-28" />}
+          render={({ field }) => <CurrencySelect value={field.value} onChange={field.onChange} className="flex-1" />}
         />
       </View>
       <Controller

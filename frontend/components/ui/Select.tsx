@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { I18nManager, StatusBar, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { showMenu } from '../../stores/overlays';
 import { buildColorVariables, useTheme } from '../../theme/ThemeProvider';
 import { getFontFamily, getTextAlign, MAX_FONT_SCALE } from '../../theme/typography';
@@ -56,6 +57,7 @@ function renderOption({ label }: Option<string>, isSelected?: boolean): ReactEle
   );
 }
 
+/** In a row it needs a definite or a flex width: a phone otherwise gives it the whole row. */
 export function Select<Value extends string>({
   label,
   options,
@@ -68,6 +70,7 @@ export function Select<Value extends string>({
 }: SelectProps<Value>): ReactElement {
   const { t } = useTranslation();
   const { colors, isRtl } = useTheme();
+  const insets = useSafeAreaInsets();
   const shownText = options.find((option) => option.value === value)?.label ?? placeholder ?? t('common.choose');
   const textStyle = { fontSize: pillIcon ? 13 : 15, color: colors.foreground, textAlign: getTextAlign(isRtl) };
 
@@ -143,6 +146,7 @@ export function Select<Value extends string>({
           containerStyle={{
             // The library adds Android's status bar to a position that, edge to edge, already includes it.
             top: -(StatusBar.currentHeight ?? 0),
+            marginBottom: insets.bottom,
             ...(isSearchable && { width: 300, height: 420 }),
             borderRadius: 14,
             borderColor: colors.outline,

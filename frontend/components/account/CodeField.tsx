@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
 import { MAX_COMPACT_FONT_SCALE } from '../../theme/typography';
 import { CODE_LENGTH } from '../../utils/account/signInCode';
@@ -28,15 +28,16 @@ export function CodeField({ code, onChangeText, error }: CodeFieldProps): ReactE
       <View>
         <TextInput
           autoFocus
-          caretHidden
           aria-label={t('account.code')}
           value={code}
           onChangeText={onChangeText}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           inputMode="numeric"
-          autoComplete="one-time-code"
+          autoComplete={Platform.OS === 'android' ? 'email-otp' : 'one-time-code'}
           keyboardAppearance={isDark ? 'dark' : 'light'}
+          // caretHidden would also turn off paste by long press on Android.
+          cursorColor={colors.background}
           selectionColor={colors.background}
           style={[StyleSheet.absoluteFill, INPUT_STYLE, { color: colors.background }]}
         />

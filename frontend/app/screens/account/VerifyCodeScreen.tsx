@@ -21,7 +21,7 @@ export function VerifyCodeScreen({ route }: StaticScreenProps<{ email: string }>
   const { email } = route.params;
   const [code, setCode] = useState('');
   const [sentAt, setSentAt] = useState(Date.now);
-  const secondsUntilResend = useCountdown(sentAt + RESEND_DELAY_MS);
+  const secondsUntilResend = useCountdown(sentAt, RESEND_DELAY_MS);
   const sendCode = useSendCode();
   const verifyCode = useVerifyCode(email);
 

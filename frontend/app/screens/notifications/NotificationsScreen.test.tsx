@@ -60,3 +60,9 @@ test('a notification that arrives during the first load is shown', async () => {
 
   expect(await screen.findByText('Is it available?')).toBeOnTheScreen();
 });
+
+test('a guest is asked to sign in', async () => {
+  await renderApp('Notifications');
+
+  expect(await screen.findByText('Sign in to see this')).toBeOnTheScreen();
+});

@@ -24,7 +24,6 @@ export function NotificationsScreen(): ReactElement {
   if (!user) {
     return (
       <ScrollScreen header={<Header title={t('notifications.title')} />}>
-        {' '}
         <EmptyState
           icon="notifications"
           title={t('common.signInTitle')}

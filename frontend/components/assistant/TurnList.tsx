@@ -3,6 +3,7 @@ import { memo, type ReactElement, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import type { Turn } from '../../hooks/assistant/queries';
+import { useEndAnchor } from '../../hooks/assistant/useEndAnchor';
 import { useQuestionScroll } from '../../hooks/assistant/useQuestionScroll';
 import { useTheme } from '../../theme/ThemeProvider';
 import { List } from '../ui/List';
@@ -62,10 +63,12 @@ export const TurnList = memo(function TurnList({
   );
 
   useQuestionScroll(listRef, rows, isWaiting);
+  const endAnchorHandlers = useEndAnchor(listRef);
 
   return (
     <List
       ref={listRef}
+      {...endAnchorHandlers}
       data={rows}
       renderItem={renderTurn}
       keyExtractor={({ id }) => id}

@@ -15,6 +15,15 @@ async function countModelCalls(question: string) {
   return calls.filter(({ messages }) => messages.at(-1)?.content === question).length;
 }
 
+/** Rows are recycled, so the last answer is the lowest one, and not the last in the page. */
+async function isLastAnswerAboveComposer(page: Page) {
+  const composerTop = await page.getByRole('textbox').evaluate((field) => field.getBoundingClientRect().top);
+  const bottoms = await page
+    .getByRole('button', { name: 'Copy answer' })
+    .evaluateAll((buttons) => buttons.map((button) => button.getBoundingClientRect().bottom));
+  return bottoms.length > 0 && Math.max(...bottoms) <= composerTop;
+}
+
 test('a student agrees, asks a starter question and finds the answer after a restart', async ({ openApp }) => {
   const page = await openApp('/assistant', await createStudent());
 
@@ -72,6 +81,16 @@ test('a new question in a long conversation scrolls into view with its answer', 
 
   await expect(findText(page, '17 left today')).toBeVisible();
   await expect(findText(page, 'What is a determinant?')).toBeInViewport();
+});
+
+test('the last answer stays in view when the list loses height, as under a keyboard', async ({ openApp }) => {
+  const page = await openApp('/assistant', await createStudentWithQuestions(12));
+  await expect(findText(page, 'Question 12')).toBeInViewport();
+  await expect.poll(() => isLastAnswerAboveComposer(page)).toBe(true);
+
+  await page.setViewportSize({ width: 390, height: 540 });
+
+  await expect.poll(() => isLastAnswerAboveComposer(page)).toBe(true);
 });
 
 test('the waiting indicator is in view while the model answers', async ({ openApp }) => {

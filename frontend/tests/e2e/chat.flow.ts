@@ -4,6 +4,8 @@ import { expect, findText, pressButton, test } from './support/fixtures';
 import { createIsolatedStudent } from './support/isolatedStudents';
 import { createChat, createListing, sendMessage } from './support/market';
 
+const DELIVERY_TIMEOUT_MS = 3000;
+
 test("a buyer's message appears on the seller's device, with a push", async ({ openApp }) => {
   const [seller, buyer] = await Promise.all([createIsolatedStudent(), createStudent()]);
   const listing = await createListing(seller);
@@ -15,7 +17,7 @@ test("a buyer's message appears on the seller's device, with a push", async ({ o
   await sendMessage(buyerPage, 'Is it still available?');
 
   const chatRow = sellerPage.getByRole('button', { name: /Is it still available\?, 1 unread/ });
-  await expect(chatRow).toBeVisible();
+  await expect(chatRow).toBeVisible({ timeout: DELIVERY_TIMEOUT_MS });
   await expect
     .poll(() => callApi(null, 'GET', `/dev/pushes?userId=${seller.user.id}`))
     .toEqual([{ userId: seller.user.id, title: buyer.user.displayName, body: 'Is it still available?' }]);

@@ -92,6 +92,18 @@ defineScenes('ratings', [
   { name: 'university-lists', path: getUniversityPath, prepare: scrollBy(680) },
   { name: 'university-unrated', path: getEmptyUniversityPath },
   { name: 'professor-list', path: async () => `${await getUniversityPath()}/professor` },
+  {
+    name: 'professor-list-easiest',
+    path: async () => `${await getUniversityPath()}/professor`,
+    prepare: async (page, t) => {
+      await pressButton(page, t('ratings.list.sorts.top'));
+      await findText(page, t('ratings.list.sorts.easiest')).click();
+      await page
+        .getByText(t('ratings.difficultyValue', { score: '' }).trim())
+        .first()
+        .waitFor();
+    },
+  },
   { name: 'course-list', path: async () => `${await getUniversityPath()}/course` },
   { name: 'list-empty', path: async () => `${await getEmptyUniversityPath()}/professor` },
   { name: 'compare', path: () => getComparisonPath('Mohammed Al-Harbi', 'Lina Haddad', 'Yousef Darwish') },
